@@ -1,0 +1,3 @@
+// Hermes lacks these built-ins, so code that uses them must fail under Node too.
+Reflect.deleteProperty(Intl, 'Segmenter');
+Reflect.deleteProperty(Array.prototype, 'toSorted');

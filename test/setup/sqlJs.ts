@@ -1,0 +1,3 @@
+import { loadSqlJs } from '../fakes/sqlJs';
+
+beforeAll(loadSqlJs);
