@@ -100,12 +100,6 @@ export interface Standing extends CounterDraft {
   bestScore: number;
 }
 
-export interface QuickValue {
-  id: string;
-  value: number;
-  position: number;
-}
-
 export type Palettes = Record<PaletteId, readonly string[]>;
 
 export interface Settings {

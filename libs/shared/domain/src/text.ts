@@ -27,3 +27,10 @@ export function getInitial(name: string): string {
 export function isSingleEmoji(text: string): boolean {
   return countGraphemes(text) === 1 && EMOJI_PATTERN.test(text);
 }
+
+/** Appends " copy", shortening name so that the result has at most maxLength graphemes. */
+export function getCopyName(name: string, maxLength: number): string {
+  const suffix = ' copy';
+  const keptGraphemes = getGraphemes(name).slice(0, maxLength - suffix.length);
+  return keptGraphemes.join('').trimEnd() + suffix;
+}
