@@ -1,0 +1,11 @@
+export { SCHEMA_VERSION } from './migrations';
+export * from './openDatabase';
+export * from './runTransaction';
+export * from './tables/counters';
+export * from './tables/groups';
+export * from './tables/paletteColors';
+export * from './tables/quickValues';
+export * from './tables/results';
+export * from './tables/scoreChanges';
+export * from './tables/settings';
+export * from './tables/standings';
