@@ -1,0 +1,4 @@
+export * from './MissingRecordRedirect';
+export * from './routes';
+export * from './useAppNavigation';
+export * from './useIsRouteVisible';
