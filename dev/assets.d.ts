@@ -1,0 +1,10 @@
+// On the web, Metro resolves an imported asset to its URL.
+declare module '*.ttf' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}

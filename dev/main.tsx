@@ -1,0 +1,46 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { FivebarRoot } from 'fivebar/src/FivebarRoot';
+import { StyleSheet, View } from 'react-native';
+import { loadFonts } from './loadFonts';
+import { getPageElement } from './pageElements';
+import { getScenario } from './scenarios';
+import { createPreviewServices } from './services/previewServices';
+import { createMemoryStorage, loadPersistentStorage } from './services/storage';
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
+
+async function loadServices(scenarioName: string | null) {
+  if (scenarioName === null) {
+    return createPreviewServices(await loadPersistentStorage());
+  }
+  const runScenario = getScenario(scenarioName);
+  const services = createPreviewServices(await createMemoryStorage());
+  await runScenario(services);
+  return services;
+}
+
+async function startPreview() {
+  const query = new URLSearchParams(location.search);
+  document.body.classList.toggle(
+    'simulated-insets',
+    query.get('insets') === '1',
+  );
+  // react-native-web takes the layout direction from a dir prop, which React Native's types lack.
+  const directionProps = { dir: query.get('dir') === 'rtl' ? 'rtl' : 'ltr' };
+
+  const [services] = await Promise.all([
+    loadServices(query.get('scenario')),
+    loadFonts(),
+  ]);
+  registerRootComponent(() => (
+    <View style={styles.root} {...directionProps}>
+      <FivebarRoot services={services} />
+    </View>
+  ));
+}
+
+startPreview().catch((error: unknown) => {
+  getPageElement('splash').textContent =
+    `The preview could not start. ${String(error)}`;
+});
