@@ -78,6 +78,8 @@
         clientWidth: { get: () => document.body.clientWidth },
         clientHeight: { get: () => document.body.clientHeight },
       });
+      // With a visual viewport, react-native-web would take the narrow frame for a zoomed page.
+      Object.defineProperty(window, 'visualViewport', { value: null });
     </script>
   </body>
 </html>
