@@ -1,4 +1,5 @@
 export * from './collections';
+export * from './colorNames';
 export * from './contrast';
 export * from './csv';
 export * from './dateFormat';

@@ -1,0 +1,15 @@
+import { I18nManager } from 'react-native';
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+export function isRightToLeft(): boolean {
+  return I18nManager.getConstants().isRTL;
+}
+
+/** Keeps a sign left of its digits in a right-to-left layout. Otherwise returns text unchanged. */
+export function isolateLeftToRight(text: string): string {
+  return isRightToLeft()
+    ? LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
+    : text;
+}

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { radii, sizes, spacing, type Theme } from '@fivebar/shared-theme';
+
+const textButton = {
+  minHeight: sizes.touchTarget,
+  paddingHorizontal: spacing.md,
+};
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    button: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.control,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xs,
+      borderRadius: radii.pill,
+    },
+    primary: { backgroundColor: colors.accent },
+    secondary: { backgroundColor: colors.surfaceRaised },
+    danger: { backgroundColor: colors.dangerFill },
+    text: textButton,
+    dangerText: textButton,
+    label: { flexShrink: 1 },
+  });

@@ -1,0 +1,14 @@
+import { Typography, type TypographyProps } from '../Typography/Typography';
+import { styles } from './SectionLabel.styles';
+
+export function SectionLabel({ style, ...textProps }: TypographyProps) {
+  return (
+    <Typography
+      variant="section"
+      tone="muted"
+      role="heading"
+      {...textProps}
+      style={[styles.label, style]}
+    />
+  );
+}

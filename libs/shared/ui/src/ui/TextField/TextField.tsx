@@ -1,0 +1,100 @@
+import { useState, type ComponentRef, type Ref } from 'react';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { getNameLength } from '@fivebar/shared-domain';
+import { useActiveTheme, useThemedStyles } from '@fivebar/shared-theme';
+import { FieldError } from '../FieldError/FieldError';
+import { ScoreText } from '../ScoreText/ScoreText';
+import { SectionLabel } from '../SectionLabel/SectionLabel';
+import { createStyles } from './TextField.styles';
+
+export type TextFieldRef = ComponentRef<typeof TextInput>;
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  /** Defaults to label. */
+  accessibilityLabel?: string;
+  /** Shows the length of value in graphemes, as in "5/30". It does not truncate value. */
+  lengthLimit?: number;
+  error?: string | null;
+  isCentered?: boolean;
+  /** The color behind the field. */
+  placement?: 'surface' | 'background';
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextFieldRef>;
+}
+
+export function TextField({
+  label,
+  value,
+  accessibilityLabel = label,
+  lengthLimit,
+  error,
+  isCentered = false,
+  placement = 'surface',
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors, isDark } = useActiveTheme();
+  const styles = useThemedStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  const length = getNameLength(value);
+
+  return (
+    <View style={style}>
+      <SectionLabel aria-hidden>{label}</SectionLabel>
+      <View
+        style={[
+          styles.field,
+          placement === 'background' && styles.fieldOnBackground,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
+        <TextInput
+          aria-label={accessibilityLabel}
+          accessibilityHint={error ?? undefined}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          selectionColor={colors.outline}
+          maxFontSizeMultiplier={2}
+          disableFullscreenUI
+          {...inputProps}
+          value={value}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isCentered && styles.centered,
+          ]}
+        />
+        {lengthLimit !== undefined && (
+          <ScoreText
+            value={`${length}/${lengthLimit}`}
+            variant="caption"
+            tone={length > lengthLimit ? 'danger' : 'muted'}
+            maxFontSizeMultiplier={1.3}
+            style={styles.length}
+          />
+        )}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
