@@ -1,5 +1,5 @@
-import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
-import { Appearance, useColorScheme } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import type { ThemeSetting } from '@fivebar/shared-domain';
 import { darkTheme, lightTheme, type Theme } from './themes';
@@ -15,13 +15,6 @@ export function ThemeProvider({ themeSetting, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const colorScheme = themeSetting === 'system' ? systemScheme : themeSetting;
   const theme = colorScheme === 'dark' ? darkTheme : lightTheme;
-
-  // Applies themeSetting to system UI, such as the share sheet and the document picker.
-  useLayoutEffect(() => {
-    Appearance.setColorScheme(
-      themeSetting === 'system' ? 'auto' : themeSetting,
-    );
-  }, [themeSetting]);
 
   return (
     <ThemeContext value={theme}>
