@@ -1,0 +1,5 @@
+import type { Clock } from '@fivebar/shared-services';
+
+export const clock: Clock = {
+  getTimeMs: () => Date.now(),
+};
