@@ -50,6 +50,10 @@ export function createGroupActions(context: StoreContext) {
     return true;
   }
 
+  function closeGroup(): void {
+    state.setState({ board: null, toast: null });
+  }
+
   /** Creates the group and opens it. */
   function createGroup(draft: GroupDraft): boolean {
     const isCommitted = commitWrite(context, () => ({
@@ -107,6 +111,7 @@ export function createGroupActions(context: StoreContext) {
 
   return {
     openGroup,
+    closeGroup,
     createGroup,
     duplicateGroup,
     updateGroup,

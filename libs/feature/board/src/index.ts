@@ -1,0 +1,2 @@
+export const GroupBoardScreen = () => null;
+export const BoardMenuSheet = () => null;

@@ -1,0 +1,2 @@
+export const CounterEditorSheet = () => null;
+export const CounterListEditorSheet = () => null;

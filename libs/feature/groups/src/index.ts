@@ -1,0 +1,3 @@
+export const GroupListScreen = () => null;
+export const GroupEditorSheet = () => null;
+export const GroupMenuSheet = () => null;

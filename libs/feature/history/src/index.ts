@@ -1,0 +1,2 @@
+export const HistoryScreen = () => null;
+export const ResultDetailScreen = () => null;

@@ -1,0 +1,2 @@
+export const KeypadSheet = () => null;
+export const QuickValuesScreen = () => null;

@@ -1,0 +1,3 @@
+export * from '../../dev/sampleData/addSampleGroup';
+export * from './renderFivebar';
+export * from './testStore';
