@@ -28,6 +28,7 @@ module.exports = {
   setupFilesAfterEnv: [
     '<rootDir>/test/setup/nativeModules.tsx',
     '<rootDir>/test/setup/sqlJs.ts',
+    '<rootDir>/test/setup/fastCheck.ts',
     '<rootDir>/test/setup/failOnConsole.ts',
   ],
   // React Native loads modules lazily, so with a cold cache the first render waits for Babel.

@@ -1,10 +1,34 @@
 import type { DeviceServices } from '@fivebar/shared-services';
+import {
+  createSampleStore,
+  type SampleStore,
+} from '../sampleData/createSampleStore';
+import { addDemoGroups } from './demo';
+import { addExtremeGroup, addGroupOfSize } from './edgeCases';
 
 /** Prepares services that have empty in-memory storage, before the root mounts. */
 export type Scenario = (services: DeviceServices) => Promise<void> | void;
 
+const SAMPLE_COUNTER_COUNTS = [1, 2, 4, 12, 30, 500];
+
+function createDataScenario(addData: (store: SampleStore) => void): Scenario {
+  return async (services) => addData(await createSampleStore(services));
+}
+
 const SCENARIOS: Record<string, Scenario> = {
   empty: () => undefined,
+  demo: async (services) => {
+    addDemoGroups(await createSampleStore(services));
+    // Starts on the Groups list.
+    await services.keyValueStorage.setItem('lastOpenedGroupId', '');
+  },
+  extremes: createDataScenario(addExtremeGroup),
+  ...Object.fromEntries(
+    SAMPLE_COUNTER_COUNTS.map((counterCount) => [
+      `counters-${counterCount}`,
+      createDataScenario((store) => addGroupOfSize(store, counterCount)),
+    ]),
+  ),
 };
 
 export function getScenario(name: string): Scenario {

@@ -1,4 +1,8 @@
-import { CUSTOM_COLOR_OPTIONS, DEFAULT_PALETTES, getNextColor } from './palettes';
+import {
+  CUSTOM_COLOR_OPTIONS,
+  DEFAULT_PALETTES,
+  getNextColor,
+} from './palettes';
 
 const [RED, GREEN, BLUE] = ['#FF0000', '#00FF00', '#0000FF'];
 

@@ -57,18 +57,21 @@ describe('rankCounters', () => {
   test.each([
     ['highest', 1],
     ['lowest', -1],
-  ])('makes rank one more than the count of better %s scores', (direction, sign) => {
-    fc.assert(
-      fc.property(counterLists, (counters) => {
-        for (const { score, rank } of rankCounters(counters, direction)) {
-          const betterCounters = counters.filter(
-            (other) => sign * other.score > sign * score,
-          );
-          expect(rank).toBe(betterCounters.length + 1);
-        }
-      }),
-    );
-  });
+  ])(
+    'makes rank one more than the count of better %s scores',
+    (direction, sign) => {
+      fc.assert(
+        fc.property(counterLists, (counters) => {
+          for (const { score, rank } of rankCounters(counters, direction)) {
+            const betterCounters = counters.filter(
+              (other) => sign * other.score > sign * score,
+            );
+            expect(rank).toBe(betterCounters.length + 1);
+          }
+        }),
+      );
+    },
+  );
 });
 
 test.each([

@@ -7,9 +7,12 @@ test.each(['🔥', '👨‍👩‍👧‍👦', '🇧🇷', '👍🏽', '❤️'
   },
 );
 
-test.each(['', 'a', '1', '#', 'é', '🔥🔥'])('isSingleEmoji refuses %j', (text) => {
-  expect(isSingleEmoji(text)).toBe(false);
-});
+test.each(['', 'a', '1', '#', 'é', '🔥🔥'])(
+  'isSingleEmoji refuses %j',
+  (text) => {
+    expect(isSingleEmoji(text)).toBe(false);
+  },
+);
 
 test.each([
   ['ana', 'A'],

@@ -15,9 +15,12 @@ describe('validateName', () => {
     expect(validateName(text, 30).value).toBe(expectedName);
   });
 
-  test.each(['', '   ', '\n', '\u200B \u200B'])('refuses %j as blank', (text) => {
-    expect(validateName(text, 30).error).toBe('Enter a name.');
-  });
+  test.each(['', '   ', '\n', '\u200B \u200B'])(
+    'refuses %j as blank',
+    (text) => {
+      expect(validateName(text, 30).error).toBe('Enter a name.');
+    },
+  );
 
   test('counts graphemes after trimming', () => {
     expect(validateName(` ${'👨‍👩‍👧‍👦'.repeat(30)} `, 30).isValid).toBe(true);
@@ -40,11 +43,14 @@ describe('validateScore', () => {
     expect(validateScore(text).value).toBe(expectedScore);
   });
 
-  test.each(['', '-', '1.5', '1e3', '0x10', '1000000'])('refuses %j', (text) => {
-    expect(validateScore(text).error).toBe(
-      'Enter a whole number from −999,999 to 999,999.',
-    );
-  });
+  test.each(['', '-', '1.5', '1e3', '0x10', '1000000'])(
+    'refuses %j',
+    (text) => {
+      expect(validateScore(text).error).toBe(
+        'Enter a whole number from −999,999 to 999,999.',
+      );
+    },
+  );
 });
 
 describe('validateQuickValue', () => {
