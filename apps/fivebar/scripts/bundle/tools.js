@@ -1,5 +1,5 @@
 // Runs the command-line tools that Gradle and Xcode run during a release build.
-const { execFileSync } = require('node:child_process');
+const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -19,7 +19,7 @@ function getPackageDirectory(packageName) {
 
 function runCommand(executablePath, args) {
   fs.mkdirSync(TEMPORARY_DIRECTORY, { recursive: true });
-  return execFileSync(executablePath, args, {
+  const { error, status, stderr, stdout } = spawnSync(executablePath, args, {
     cwd: APP_DIRECTORY,
     encoding: 'utf8',
     env: {
@@ -28,8 +28,14 @@ function runCommand(executablePath, args) {
       EXPO_OFFLINE: '1',
       TMPDIR: TEMPORARY_DIRECTORY,
     },
-    stdio: 'pipe',
   });
+  if (status !== 0) {
+    const command = [executablePath, ...args].join(' ');
+    throw new Error(
+      `Command failed: command=${command}\n${error ?? stdout + stderr}`,
+    );
+  }
+  return stdout;
 }
 
 function runPackageScript(packageName, scriptPath, args) {
