@@ -6,9 +6,8 @@ export const createStyles = ({ colors }: Theme) =>
     grid: { flexDirection: 'row', flexWrap: 'wrap' },
     // Six columns. The width is under one sixth so that rounding never wraps a row.
     cell: { width: '16.66%', alignItems: 'center', padding: 1 },
+    ringFrame: { width: '100%', maxWidth: 58 },
     ring: {
-      width: '100%',
-      maxWidth: 58,
       aspectRatio: 1,
       padding: 3,
       borderWidth: 2,

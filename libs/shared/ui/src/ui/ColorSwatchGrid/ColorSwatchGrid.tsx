@@ -49,11 +49,13 @@ export function ColorSwatchGrid({
             onPress={() => onPressColor(colorHex)}
             style={styles.cell}
           >
-            <View style={[styles.ring, isSelected && styles.selectedRing]}>
-              <View style={[styles.swatch, fillStyle]}>
-                {isSelected && (
-                  <Icon name="check-bold" size={22} color={foregroundColor} />
-                )}
+            <View style={styles.ringFrame}>
+              <View style={[styles.ring, isSelected && styles.selectedRing]}>
+                <View style={[styles.swatch, fillStyle]}>
+                  {isSelected && (
+                    <Icon name="check-bold" size={22} color={foregroundColor} />
+                  )}
+                </View>
               </View>
             </View>
           </FeedbackPressable>

@@ -20,5 +20,6 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.sheet,
       backgroundColor: colors.surface,
     },
+    body: { flexGrow: 0 },
     content: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
   });

@@ -38,7 +38,7 @@ export function DialogContent({
   const styles = useThemedStyles(createStyles);
   const isConfirmedRef = useRef(false);
   useAndroidBack(onClose);
-  useAnnouncement(`${title} ${message}`);
+  useAnnouncement(`${title}\n${message}`);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -66,6 +66,7 @@ export function DialogContent({
         >
           <ScrollView
             alwaysBounceVertical={false}
+            style={styles.body}
             contentContainerStyle={styles.content}
           >
             <Icon

@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.lg,
   },
-  helpText: { maxWidth: 310 },
+  helpText: { maxWidth: 300 },
+  primaryAction: { paddingHorizontal: spacing.xl },
   actions: { alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
 });

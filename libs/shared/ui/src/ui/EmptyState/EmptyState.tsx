@@ -42,7 +42,7 @@ export function EmptyState({
         {helpText}
       </Typography>
       <View style={styles.actions}>
-        {action && <PillButton {...action} />}
+        {action && <PillButton style={styles.primaryAction} {...action} />}
         {secondaryAction && <PillButton variant="text" {...secondaryAction} />}
       </View>
     </ScrollView>

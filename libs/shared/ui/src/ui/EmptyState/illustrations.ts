@@ -32,9 +32,9 @@ export const illustrations = {
   failure: (colors) => [
     { path: 'M10 18V82', color: red },
     { path: 'M29 18V82', color: yellow },
-    { path: 'M48 82L58 19', color: green },
-    { path: 'M66 82L92 24', color: blue },
-    { path: 'M82 82H94', color: colors.text },
+    { path: 'M44 82L56 19', color: green },
+    { path: 'M60 82L73 20', color: blue },
+    { path: 'M90 18V62M90 82h.1', color: colors.text },
   ],
 } satisfies Record<string, (colors: ThemeColors) => Stroke[]>;
 

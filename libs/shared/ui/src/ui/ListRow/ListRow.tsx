@@ -58,9 +58,9 @@ export function ListRow({
   return (
     <FeedbackPressable
       role={role}
-      aria-label={label}
+      aria-label={detail === undefined ? label : `${label}, ${detail}`}
       aria-checked={isChecked}
-      accessibilityHint={detail}
+
       isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.row, style]}

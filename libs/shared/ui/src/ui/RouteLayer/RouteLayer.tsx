@@ -30,6 +30,7 @@ export function RouteLayer({ children }: { children: ReactNode }) {
     <DialogCountContext value={setDialogCount}>
       <Portal.Host>
         <KeyboardAvoidingView
+          collapsable={false}
           aria-hidden={!isFocused || dialogCount > 0}
           // An edge-to-edge Android window does not resize, so both platforms need padding.
           behavior="padding"

@@ -13,15 +13,15 @@ export const createStyles = ({ colors }: Theme) =>
     body: { flex: 1 },
     overlay: {
       position: 'absolute',
-      start: spacing.md,
-      end: spacing.md,
+      start: spacing.lg,
+      end: spacing.lg,
       bottom: spacing.sm,
       gap: spacing.md,
       pointerEvents: 'box-none',
     },
     floatingAction: {
       alignSelf: 'flex-end',
-      marginEnd: spacing.sm,
+      marginEnd: spacing.xs,
       marginBottom: spacing.sm,
     },
     footer: {

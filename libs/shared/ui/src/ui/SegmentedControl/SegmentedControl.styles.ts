@@ -9,9 +9,8 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       backgroundColor: colors.surfaceRaised,
     },
-    target: { flex: 1, paddingVertical: spacing.xs },
+    target: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
     segment: {
-      flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
       minHeight: 40,

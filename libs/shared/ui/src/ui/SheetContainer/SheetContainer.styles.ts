@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing, type Theme } from '@fivebar/shared-theme';
+import { radii, sizes, spacing, type Theme } from '@fivebar/shared-theme';
 
 const GRABBER_WIDTH = 36;
 
@@ -11,7 +11,11 @@ export const createStyles = ({ colors }: Theme) =>
       justifyContent: 'flex-end',
       pointerEvents: 'box-none',
     },
-    toast: { width: '94%', marginBottom: spacing.sm },
+    toast: {
+      width: '92%',
+      maxWidth: sizes.maxSheetWidth,
+      marginBottom: spacing.sm,
+    },
     sheet: {
       flexShrink: 1,
       width: '100%',
@@ -25,7 +29,7 @@ export const createStyles = ({ colors }: Theme) =>
       justifyContent: 'flex-end',
       paddingHorizontal: spacing.sm,
     },
-    titledHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+    tallHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
     grabber: {
       position: 'absolute',
       top: spacing.sm,

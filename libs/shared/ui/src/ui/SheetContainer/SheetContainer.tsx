@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useThemedStyles } from '@fivebar/shared-theme';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSheetPosition } from '../../hooks/useSheetPosition';
 import { useCloseRoute } from '../../hooks/useSubmitHandler';
 import { Backdrop } from '../Backdrop/Backdrop';
@@ -39,6 +40,7 @@ export function SheetContainer({
 }: SheetContainerProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const closeRoute = useCloseRoute();
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
 
@@ -74,7 +76,10 @@ export function SheetContainer({
           <GestureDetector gesture={swipeGesture}>
             <View
               collapsable={false}
-              style={[styles.header, !isTitleHidden && styles.titledHeader]}
+              style={[
+                styles.header,
+                !isTitleHidden && !isShortWindow && styles.tallHeader,
+              ]}
             >
               <View style={styles.grabber} />
               {!isTitleHidden && (

@@ -11,8 +11,8 @@ import { ActionTiles, type RowAction } from './ActionTiles';
 import { ACTION_SLOT_WIDTH, createStyles } from './SwipeableRow.styles';
 
 interface SwipeableRowProps {
-  /** The accessible name of the row. */
-  label: string;
+  /** The accessible name of the row. Defaults to the text of children. */
+  label?: string;
   actions: readonly RowAction[];
   onPress: () => void;
   onLongPress?: () => void;
@@ -66,7 +66,8 @@ export function SwipeableRow({
       <Animated.View style={hintStyle}>
         <Pressable
           role="button"
-          aria-label={label}
+          // This Pressable passes props straight to a native view, which ignores aria-label.
+          accessibilityLabel={label}
           accessibilityActions={actions.map((action) => ({
             name: action.label,
             label: action.label,

@@ -7,7 +7,7 @@ export const createStyles = ({ colors }: Theme) =>
       flexDirection: 'row',
       alignSelf: 'center',
       width: '100%',
-      maxWidth: sizes.maxSheetWidth,
+      maxWidth: sizes.maxContentWidth,
       minHeight: 50,
       paddingHorizontal: spacing.sm,
       borderRadius: radii.key,
