@@ -1,3 +1,3 @@
-export const GroupListScreen = () => null;
-export const GroupEditorSheet = () => null;
-export const GroupMenuSheet = () => null;
+export { GroupEditorSheet } from './ui/GroupEditorSheet/GroupEditorSheet';
+export { GroupListScreen } from './ui/GroupListScreen/GroupListScreen';
+export { GroupMenuSheet } from './ui/GroupMenuSheet/GroupMenuSheet';

@@ -39,6 +39,9 @@ export function createQueries({ connection, state }: StoreContext) {
 
     getGroup: (groupId: string) => db.selectGroup(connection, groupId),
 
+    hasScoreChanges: (groupId: string) =>
+      db.selectLatestScoreChange(connection, groupId) !== null,
+
     getResult: (resultId: string) => db.selectResult(connection, resultId),
 
     getResultPage: (rowLimit: number, lastRow?: Result) =>

@@ -17,6 +17,7 @@ export interface ListRowProps {
   tone?: Tone;
   role?: 'button' | 'switch' | 'radio';
   isChecked?: boolean;
+  isExpanded?: boolean;
   isDisabled?: boolean;
   /** Without onPress, the row is static text. */
   onPress?: () => void;
@@ -32,6 +33,7 @@ export function ListRow({
   tone,
   role = 'button',
   isChecked,
+  isExpanded,
   isDisabled,
   onPress,
   style,
@@ -60,6 +62,7 @@ export function ListRow({
       role={role}
       aria-label={detail === undefined ? label : `${label}, ${detail}`}
       aria-checked={isChecked}
+      aria-expanded={isExpanded}
 
       isDisabled={isDisabled}
       onPress={() => onPress()}

@@ -1,0 +1,46 @@
+import type { GroupDraft } from '@fivebar/shared-domain';
+import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import {
+  createFormValues,
+  validateGroupForm,
+  type GroupFormErrors,
+  type GroupFormValues,
+} from '../groupForm';
+
+/** Calls onSubmit with a valid draft. Errors appear on the first submit and then follow each edit. */
+export function useGroupForm(
+  initialDraft: GroupDraft,
+  onSubmit: (draft: GroupDraft) => void,
+  onInvalidName: () => void,
+) {
+  const [initialValues] = useState(() => createFormValues(initialDraft));
+  const [values, setValues] = useState(initialValues);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isScoringConfigExpanded, setIsScoringConfigExpanded] = useState(false);
+  const { draft, errors } = validateGroupForm(values);
+  const visibleErrors: GroupFormErrors = isSubmitted ? errors : {};
+
+  function updateValues(changes: Partial<GroupFormValues>): void {
+    setValues((current) => ({ ...current, ...changes }));
+  }
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (errors.initialScore || errors.targetScore) {
+      setIsScoringConfigExpanded(true);
+    }
+    if (errors.name) onInvalidName();
+    if (draft) onSubmit(draft);
+  }
+
+  return {
+    values,
+    errors: visibleErrors,
+    hasUnsavedChanges: !shallow(values, initialValues),
+    isScoringConfigExpanded,
+    setIsScoringConfigExpanded,
+    updateValues,
+    submitForm,
+  };
+}

@@ -1,0 +1,116 @@
+import {
+  MAX_GROUP_NAME_LENGTH,
+  type GroupDraft,
+  type SortMode,
+} from '@fivebar/shared-domain';
+import {
+  Icon,
+  ListRow,
+  Panel,
+  PillButton,
+  SectionLabel,
+  SegmentedControl,
+  SheetContainer,
+  TextField,
+  useSubmitHandler,
+  type SegmentOption,
+  type TextFieldRef,
+} from '@fivebar/shared-ui';
+import { useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useGroupForm } from '../../hooks/useGroupForm';
+import {
+  getScoringConfigSummary,
+  type GameInProgress,
+} from '../../scoringConfigText';
+import { ScoringConfigFields } from '../ScoringConfigFields/ScoringConfigFields';
+
+const SORT_MODE_OPTIONS: SegmentOption<SortMode>[] = [
+  { value: 'manual', label: 'Manual' },
+  { value: 'desc', label: 'High to low' },
+  { value: 'asc', label: 'Low to high' },
+];
+
+interface GroupFormProps {
+  title: string;
+  initialDraft: GroupDraft;
+  /** Null for a new group. */
+  game: GameInProgress | null;
+  hasAutoFocus: boolean;
+  onSubmit: (draft: GroupDraft) => void;
+}
+
+export function GroupForm({
+  title,
+  initialDraft,
+  game,
+  hasAutoFocus,
+  onSubmit,
+}: GroupFormProps) {
+  const nameFieldRef = useRef<TextFieldRef>(null);
+  const form = useGroupForm(initialDraft, onSubmit, () =>
+    nameFieldRef.current?.focus(),
+  );
+  const { values, errors, updateValues, isScoringConfigExpanded } = form;
+  const submitForm = useSubmitHandler(form.submitForm);
+
+  function toggleScoringConfig(): void {
+    Keyboard.dismiss();
+    form.setIsScoringConfigExpanded(!isScoringConfigExpanded);
+  }
+
+  return (
+    <SheetContainer
+      title={title}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      footer={<PillButton label="Save" onPress={submitForm} />}
+    >
+      <TextField
+        ref={nameFieldRef}
+        label="Name"
+        accessibilityLabel="Group name"
+        placeholder="Rummy, pub quiz, laps…"
+        value={values.name}
+        lengthLimit={MAX_GROUP_NAME_LENGTH}
+        error={errors.name}
+        autoFocus={hasAutoFocus}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={(name) => updateValues({ name })}
+        onSubmitEditing={submitForm}
+      />
+      <View>
+        <SectionLabel aria-hidden>Sort by score</SectionLabel>
+        <SegmentedControl
+          label="Sort mode"
+          options={SORT_MODE_OPTIONS}
+          value={values.sortMode}
+          onChange={(sortMode) => updateValues({ sortMode })}
+        />
+      </View>
+      <Panel placement="surface">
+        <ListRow
+          icon="trophy-outline"
+          label="Game rules"
+          detail={getScoringConfigSummary(values)}
+          isExpanded={isScoringConfigExpanded}
+          trailing={
+            <Icon
+              name={isScoringConfigExpanded ? 'chevron-up' : 'chevron-down'}
+              tone="muted"
+            />
+          }
+          onPress={toggleScoringConfig}
+        />
+        {isScoringConfigExpanded && (
+          <ScoringConfigFields
+            values={values}
+            errors={errors}
+            game={game}
+            onChange={updateValues}
+          />
+        )}
+      </Panel>
+    </SheetContainer>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ScreenProps } from '@fivebar/shared-navigation';
+import {
+  EmptyState,
+  IconButton,
+  Logo,
+  ScreenContainer,
+  ScreenHeader,
+  useSubmitHandler,
+} from '@fivebar/shared-ui';
+import { useGroupListSnapshot } from '../../hooks/useGroupListSnapshot';
+import { GroupList } from '../GroupList/GroupList';
+
+export function GroupListScreen({ navigation }: ScreenProps<'GroupList'>) {
+  const snapshot = useGroupListSnapshot();
+  const openEditor = useSubmitHandler(() =>
+    navigation.navigate('GroupEditor', {}),
+  );
+  const openSettings = useSubmitHandler(() => navigation.navigate('Settings'));
+
+  if (!snapshot) return null;
+  const hasGroups = snapshot.groups.length > 0;
+
+  return (
+    <ScreenContainer
+      floatingAction={
+        hasGroups && (
+          <IconButton
+            variant="floating"
+            icon="plus"
+            label="New group"
+            onPress={openEditor}
+          />
+        )
+      }
+    >
+      <ScreenHeader
+        title="Groups"
+        leading={<Logo />}
+        actions={
+          <IconButton
+            icon="cog-outline"
+            label="Settings"
+            onPress={openSettings}
+          />
+        }
+      />
+      {hasGroups ? (
+        <GroupList groups={snapshot.groups} nowMs={snapshot.nowMs} />
+      ) : (
+        <EmptyState
+          illustration="groups"
+          title="No groups yet"
+          helpText="A group holds the counters and results for one game, match or tally."
+          action={{ label: 'Create group', icon: 'plus', onPress: openEditor }}
+        />
+      )}
+    </ScreenContainer>
+  );
+}
