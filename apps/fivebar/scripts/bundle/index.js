@@ -16,10 +16,13 @@ const {
 } = require('./tools');
 
 const MODULES_DIRECTORY = path.join(__dirname, '../../../../node_modules');
+const NATIVE_DIRECTORY_NAMES = { android: ['android'], ios: ['ios', 'apple'] };
 const REPORTED_PACKAGE_COUNT = 5;
 
 function hasNativeCode(packageName, platform) {
-  return fs.existsSync(path.join(MODULES_DIRECTORY, packageName, platform));
+  return NATIVE_DIRECTORY_NAMES[platform].some((directoryName) =>
+    fs.existsSync(path.join(MODULES_DIRECTORY, packageName, directoryName)),
+  );
 }
 
 function formatMegabytes(sizeBytes) {
