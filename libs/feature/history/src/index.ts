@@ -1,2 +1,2 @@
-export const HistoryScreen = () => null;
-export const ResultDetailScreen = () => null;
+export { HistoryScreen } from './ui/HistoryScreen/HistoryScreen';
+export { ResultDetailScreen } from './ui/ResultDetailScreen/ResultDetailScreen';

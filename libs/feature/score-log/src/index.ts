@@ -1,1 +1,1 @@
-export const ScoreLogScreen = () => null;
+export { ScoreLogScreen } from './ui/ScoreLogScreen/ScoreLogScreen';

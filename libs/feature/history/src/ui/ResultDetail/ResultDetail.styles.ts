@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '@fivebar/shared-theme';
+
+export const styles = StyleSheet.create({
+  largeTable: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+});

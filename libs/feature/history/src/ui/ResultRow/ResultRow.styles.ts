@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '@fivebar/shared-theme';
+
+export const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: spacing.sm,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 52,
+  },
+  description: { flex: 1 },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  names: { flexShrink: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

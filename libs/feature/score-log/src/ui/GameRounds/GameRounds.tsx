@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '@fivebar/shared-navigation';
+import { useQuery } from '@fivebar/shared-store';
+import { RoundsTable, Typography, useIsShortWindow } from '@fivebar/shared-ui';
+import { styles } from './GameRounds.styles';
+
+export function GameRounds() {
+  const navigation = useAppNavigation();
+  const isShortWindow = useIsShortWindow();
+  const counters = useQuery((queries) => queries.getCountersWithRounds());
+  const openKeypad = useCallback(
+    (counterId: string, round: number) =>
+      navigation.navigate('Keypad', { counterId, round }),
+    [navigation],
+  );
+
+  return (
+    <View style={styles.content}>
+      <RoundsTable columns={counters} onPressCell={openKeypad} />
+      {!isShortWindow && (
+        <Typography variant="caption" tone="muted" isCentered>
+          Tap a score to change it.
+        </Typography>
+      )}
+    </View>
+  );
+}
