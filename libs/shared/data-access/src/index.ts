@@ -1,3 +1,4 @@
+export * from './groupRecords';
 export { SCHEMA_VERSION } from './migrations';
 export * from './openDatabase';
 export * from './runTransaction';

@@ -5,7 +5,7 @@ import { sortCounters } from './ranking';
 
 const UTF8_BOM = '\uFEFF';
 const CRLF = '\r\n';
-const COLUMNS = ['group', 'counter', 'emoji', 'score', 'position'];
+export const CSV_COLUMNS = ['group', 'counter', 'emoji', 'score', 'position'];
 
 // papaparse's default pattern misses the full-width forms and values with a line break.
 const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r\n＝＋－＠]/;
@@ -31,7 +31,7 @@ export function buildScoresCsv(
         ],
       ),
     );
-  const csv = unparse([COLUMNS, ...records], {
+  const csv = unparse([CSV_COLUMNS, ...records], {
     newline: CRLF,
     escapeFormulae: FORMULA_PREFIX_PATTERN,
     quotes: (value) => ALTERNATE_DELIMITER_PATTERN.test(String(value)),

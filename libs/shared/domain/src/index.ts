@@ -1,3 +1,4 @@
+export * from './backup';
 export * from './collections';
 export * from './colorNames';
 export * from './contrast';

@@ -7,3 +7,5 @@ export const MAX_ROUND = 999;
 export const MAX_QUICK_VALUE = 9999;
 export const MAX_QUICK_VALUE_COUNT = 12;
 export const MAX_CUSTOM_COLOR_COUNT = 16;
+export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;

@@ -92,6 +92,16 @@ export interface ResultWithEntries extends Result {
   entries: ResultEntry[];
 }
 
+/** A group with every record that belongs to it. */
+export interface GroupRecords {
+  group: Group;
+  /** In position order. */
+  counters: Counter[];
+  /** In sequence order. */
+  scoreChanges: ScoreChange[];
+  results: ResultWithEntries[];
+}
+
 /** The totals of one counter name across a group's results. */
 export interface Standing extends CounterDraft {
   winCount: number;

@@ -6,6 +6,7 @@ import {
 } from '@fivebar/shared-data-access';
 import type { DeviceServices, HapticEvent } from '@fivebar/shared-services';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createBackupActions } from './actions/backupActions';
 import { createCounterActions } from './actions/counterActions';
 import { createGroupActions } from './actions/groupActions';
 import { createPreferenceActions } from './actions/preferenceActions';
@@ -29,6 +30,7 @@ function createActions(context: StoreContext) {
     ...createResultActions(context),
     ...createPreferenceActions(context),
     ...createSharingActions(context),
+    ...createBackupActions(context),
     playHaptic: (event: HapticEvent) => playHaptic(context, event),
     dismissToast: () => context.state.setState({ toast: null }),
   };
@@ -57,6 +59,8 @@ export async function createAppStore(
     scoreEvent: null,
     toast: null,
     isSharing: false,
+    isPickingBackup: false,
+    pickedBackup: null,
     commitCount: 0,
   }));
   const context = { services, connection, state };

@@ -1,4 +1,10 @@
-import type { Palettes, Settings } from '@fivebar/shared-domain';
+import type {
+  Backup,
+  BackupProblem,
+  Palettes,
+  RestoreStep,
+  Settings,
+} from '@fivebar/shared-domain';
 import type { DeviceServices, SqlConnection } from '@fivebar/shared-services';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Board } from './board';
@@ -31,12 +37,21 @@ export interface Preferences {
   palettes: Palettes;
 }
 
+/** A valid backup with what restoring it would do, or the reason for refusing the file. */
+export type PickedBackup =
+  | { backup: Backup; steps: readonly RestoreStep[]; problem?: undefined }
+  | { backup?: undefined; problem: BackupProblem };
+
 export interface AppState extends Preferences {
   /** The open group, or null if none was opened or it was deleted. */
   board: Board | null;
   scoreEvent: ScoreEvent | null;
   toast: Toast | null;
   isSharing: boolean;
+  /** True from opening the document picker until the file is validated. */
+  isPickingBackup: boolean;
+  /** Held only while the restore sheet is open. */
+  pickedBackup: PickedBackup | null;
   /** The number of commits since launch. Screens that query SQLite run again when it changes. */
   commitCount: number;
 }

@@ -1,4 +1,5 @@
 export { announceMessage, useAnnouncement } from './hooks/useAnnouncement';
+export * from './hooks/useBlockingTask';
 export * from './hooks/useCounterColors';
 export * from './hooks/useIsShortWindow';
 export * from './hooks/useSubmitHandler';

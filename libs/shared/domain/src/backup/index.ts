@@ -1,0 +1,8 @@
+export * from './backupFile';
+export type { Backup, BackupGroup } from './backupFormat';
+export {
+  replaceRecordIds,
+  toBackupGroup,
+  toGroupRecords,
+} from './backupGroups';
+export * from './restorePlan';
