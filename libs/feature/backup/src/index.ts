@@ -1,1 +1,1 @@
-export const BackupRestoreSheet = () => null;
+export { BackupRestoreSheet } from './ui/BackupRestoreSheet/BackupRestoreSheet';
