@@ -1,2 +1,2 @@
-export const SettingsScreen = () => null;
-export const CustomPaletteScreen = () => null;
+export { CustomPaletteScreen } from './ui/CustomPaletteScreen/CustomPaletteScreen';
+export { SettingsScreen } from './ui/SettingsScreen/SettingsScreen';

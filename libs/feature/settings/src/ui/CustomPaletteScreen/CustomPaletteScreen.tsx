@@ -1,0 +1,55 @@
+import {
+  formatCount,
+  formatScore,
+  MAX_CUSTOM_COLOR_COUNT,
+} from '@fivebar/shared-domain';
+import {
+  ColorSwatchGrid,
+  FieldError,
+  layoutStyles,
+  Panel,
+  ScreenContainer,
+  ScreenHeader,
+  Typography,
+} from '@fivebar/shared-ui';
+import { ScrollView, View } from 'react-native';
+import { useCustomPalette } from '../../hooks/useCustomPalette';
+import { PaletteStrip } from '../PaletteStrip/PaletteStrip';
+import { styles } from './CustomPaletteScreen.styles';
+
+export function CustomPaletteScreen() {
+  const { colors, colorOptions, error, toggleColor } = useCustomPalette();
+
+  const footer = (
+    <View>
+      <PaletteStrip colors={colors} style={styles.strip} />
+      {error === undefined && (
+        <Typography variant="caption" tone="muted" style={styles.colorCount}>
+          {`${formatScore(colors.length)} of ${formatCount(MAX_CUSTOM_COLOR_COUNT, 'color')}`}
+        </Typography>
+      )}
+      <FieldError message={error} />
+    </View>
+  );
+
+  return (
+    <ScreenContainer footer={footer} footerVariant="panel">
+      <ScreenHeader title="Custom palette" navigationButton="back" />
+      <ScrollView contentContainerStyle={layoutStyles.screenContent}>
+        <Typography variant="caption" tone="muted" style={styles.helpText}>
+          Tap a color to add or remove it. Counters you already have keep their
+          colors.
+        </Typography>
+        <Panel style={styles.grid}>
+          <ColorSwatchGrid
+            label="Custom palette colors"
+            selectionMode="multiple"
+            colors={colorOptions}
+            selectedColors={colors}
+            onPressColor={toggleColor}
+          />
+        </Panel>
+      </ScrollView>
+    </ScreenContainer>
+  );
+}

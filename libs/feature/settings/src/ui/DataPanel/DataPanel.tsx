@@ -1,0 +1,56 @@
+import { useAppNavigation } from '@fivebar/shared-navigation';
+import { useActions, useAppState } from '@fivebar/shared-store';
+import { useActiveTheme } from '@fivebar/shared-theme';
+import { ListRow, Panel, useBlockingTask } from '@fivebar/shared-ui';
+import { ActivityIndicator } from 'react-native';
+
+export function DataPanel() {
+  const actions = useActions();
+  const navigation = useAppNavigation();
+  const { colors } = useActiveTheme();
+  const isPickingBackup = useAppState((state) => state.isPickingBackup);
+  const backupTask = useBlockingTask(() => void actions.shareBackup());
+
+  async function startRestore() {
+    if (await actions.pickBackupFile()) navigation.navigate('BackupRestore');
+  }
+
+  return (
+    <Panel>
+      <ListRow
+        label="Export all groups as CSV"
+        detail="Current scores, for a spreadsheet"
+        icon="file-delimited-outline"
+        onPress={() => void actions.exportAllGroupsCsv()}
+      />
+      <ListRow
+        label="Back up"
+        detail="Groups, history and settings"
+        icon="tray-arrow-up"
+        trailing={
+          backupTask.isRunning && (
+            <ActivityIndicator
+              aria-label="Creating backup"
+              color={colors.accent}
+            />
+          )
+        }
+        onPress={backupTask.startTask}
+      />
+      <ListRow
+        label="Restore a backup"
+        detail="Never overwrites your groups"
+        icon="backup-restore"
+        trailing={
+          isPickingBackup && (
+            <ActivityIndicator
+              aria-label="Opening backup"
+              color={colors.accent}
+            />
+          )
+        }
+        onPress={() => void startRestore()}
+      />
+    </Panel>
+  );
+}
