@@ -18,7 +18,8 @@ export type RouteParams = {
   BoardMenu: undefined;
   /** Without counterId, adds a counter. */
   CounterEditor: { counterId?: string };
-  CounterListEditor: undefined;
+  /** firstName is the name typed in the Counter editor, which this sheet replaces. */
+  CounterListEditor: { firstName: string } | undefined;
   /** With round, edits the counter's score in that round. */
   Keypad: { counterId: string; round?: number };
   BackupRestore: undefined;

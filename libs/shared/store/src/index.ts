@@ -4,6 +4,7 @@ export {
   getScoredCounters,
   getSortedCounterIds,
   requireBoard,
+  requireCounter,
   type Board,
   type BoardCounter,
   type BoardGroup,

@@ -41,6 +41,14 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.outline,
     },
     title: { flex: 1, paddingHorizontal: spacing.md },
+    headerContent: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingStart: spacing.sm,
+      paddingEnd: spacing.xs,
+    },
     body: { flexGrow: 0 },
     bodyContent: {
       gap: spacing.md,

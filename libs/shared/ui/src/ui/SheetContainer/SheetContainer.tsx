@@ -21,6 +21,8 @@ interface SheetContainerProps {
   /** The heading and the accessible name of the sheet. */
   title: string;
   isTitleHidden?: boolean;
+  /** Drawn beside Close in place of title, to save a row in a small window. */
+  headerContent?: ReactNode;
   /** Pinned below the scrolling body, above the keyboard. */
   footer?: ReactNode;
   /** Asks before Close, the backdrop, a swipe or Android back dismisses the sheet. */
@@ -33,6 +35,7 @@ interface SheetContainerProps {
 export function SheetContainer({
   title,
   isTitleHidden = false,
+  headerContent,
   footer,
   hasUnsavedChanges = false,
   maxWidth = sizes.maxSheetWidth,
@@ -59,6 +62,7 @@ export function SheetContainer({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const hasHeaderContent = Boolean(headerContent);
   const sheetLayout = { maxWidth, paddingBottom: insets.bottom };
 
   return (
@@ -82,7 +86,10 @@ export function SheetContainer({
               ]}
             >
               <View style={styles.grabber} />
-              {!isTitleHidden && (
+              {hasHeaderContent && (
+                <View style={styles.headerContent}>{headerContent}</View>
+              )}
+              {!isTitleHidden && !hasHeaderContent && (
                 <Typography
                   role="heading"
                   variant="heading"

@@ -23,6 +23,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Shows the length of value in graphemes, as in "5/30". It does not truncate value. */
   lengthLimit?: number;
   error?: string | null;
+  /** For a field in a row, whose parent renders FieldError across the row's width. */
+  isErrorTextHidden?: boolean;
   isCentered?: boolean;
   /** The color behind the field. */
   placement?: 'surface' | 'background';
@@ -36,6 +38,7 @@ export function TextField({
   accessibilityLabel = label,
   lengthLimit,
   error,
+  isErrorTextHidden = false,
   isCentered = false,
   placement = 'surface',
   style,
@@ -94,7 +97,7 @@ export function TextField({
           />
         )}
       </View>
-      <FieldError message={error} />
+      {!isErrorTextHidden && <FieldError message={error} />}
     </View>
   );
 }
