@@ -1,2 +1,2 @@
-export const KeypadSheet = () => null;
-export const QuickValuesScreen = () => null;
+export { KeypadSheet } from './ui/KeypadSheet/KeypadSheet';
+export { QuickValuesScreen } from './ui/QuickValuesScreen/QuickValuesScreen';

@@ -1,0 +1,49 @@
+import {
+  applyDelta,
+  formatScore,
+  getKeypadDelta,
+  MINUS_SIGN,
+  type KeypadMode,
+} from '@fivebar/shared-domain';
+import { getAmount, type KeypadInput } from './keypadInput';
+
+const OPERATORS: Record<KeypadMode, string> = {
+  add: '+',
+  subtract: MINUS_SIGN,
+  set: '=',
+};
+
+export function formatQuickValue(mode: KeypadMode, value: number): string {
+  return OPERATORS[mode] + formatScore(value);
+}
+
+/** Formats the entry with its sign. An entry without digits is formatted as 0. */
+export function formatEntry({ mode, digits, isNegative }: KeypadInput): string {
+  const magnitude = formatScore(Number(digits));
+  if (mode !== 'set') return OPERATORS[mode] + magnitude;
+  return isNegative ? MINUS_SIGN + magnitude : magnitude;
+}
+
+/**
+ * Describes the effect of input on currentValue, which is totalScore or one round's part of it.
+ * The score limits apply to totalScore.
+ */
+export function getPreview(
+  input: KeypadInput,
+  currentValue: number,
+  totalScore: number,
+): { text: string; isClamped: boolean } {
+  const { mode } = input;
+  const amount = getAmount(input);
+  const before = formatScore(currentValue);
+  if (amount === null) return { text: `Score: ${before}`, isClamped: false };
+
+  const requestedDelta = getKeypadDelta(mode, amount, currentValue);
+  const { delta, isClamped } = applyDelta(totalScore, requestedDelta);
+  const after = formatScore(currentValue + delta);
+  const text =
+    mode === 'set'
+      ? `${before} → ${after}`
+      : `${before} ${OPERATORS[mode]} ${formatScore(amount)} = ${after}`;
+  return { text, isClamped };
+}
