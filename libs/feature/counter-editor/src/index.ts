@@ -1,2 +1,2 @@
-export const CounterEditorSheet = () => null;
-export const CounterListEditorSheet = () => null;
+export { CounterEditorSheet } from './ui/CounterEditorSheet/CounterEditorSheet';
+export { CounterListEditorSheet } from './ui/CounterListEditorSheet/CounterListEditorSheet';

@@ -1,0 +1,14 @@
+import { spacing } from '@fivebar/shared-theme';
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  addAnotherButton: { flexGrow: 1, flexShrink: 1 },
+  saveButton: { flexGrow: 2, paddingHorizontal: spacing.xl },
+  confirmation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  addedName: { flex: 1 },
+});
