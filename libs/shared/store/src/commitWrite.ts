@@ -4,6 +4,16 @@ import { showToast } from './toast';
 
 const WRITE_FAILURE_MESSAGE = "Couldn't save that. Your scores are unchanged.";
 
+export function reportWriteFailure(
+  context: StoreContext,
+  error: unknown,
+  onRetry?: () => void,
+): void {
+  context.services.logger.logError('Write failed', error);
+  const actions = onRetry ? [{ label: 'Retry', onPress: onRetry }] : [];
+  showToast(context, 'error', WRITE_FAILURE_MESSAGE, actions);
+}
+
 /**
  * Runs write in one transaction and applies the state that it returns only after COMMIT.
  * A commit dismisses the previous toast, so a toast's Undo or Retry never acts on newer data.
@@ -22,9 +32,7 @@ export function commitWrite(
   try {
     nextState = runTransaction(context.connection, write);
   } catch (error) {
-    context.services.logger.logError('Transaction rolled back', error);
-    const actions = onRetry ? [{ label: 'Retry', onPress: onRetry }] : [];
-    showToast(context, 'error', WRITE_FAILURE_MESSAGE, actions);
+    reportWriteFailure(context, error, onRetry);
     return false;
   }
   context.state.setState(({ commitCount }) => ({

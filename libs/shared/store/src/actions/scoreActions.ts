@@ -6,8 +6,8 @@ import {
   type KeypadMode,
   type ScoreChangeKind,
 } from '@fivebar/shared-domain';
-import { requireBoard, requireCounter, type Board } from '../board';
-import { commitWrite } from '../commitWrite';
+import { requireBoard, requireCounter } from '../board';
+import { commitWrite, reportWriteFailure } from '../commitWrite';
 import { playHaptic } from '../playHaptic';
 import { writeScore, writeScoreChange } from '../scoreWrites';
 import type { StoreContext } from '../state';
@@ -23,101 +23,90 @@ export interface KeypadEntry {
 interface ScoreRequest {
   counterId: string;
   kind: ScoreChangeKind;
+  requestedDelta: number;
   round?: number;
-  /** Called inside the transaction. */
-  getRequestedDelta: (score: number, board: Board) => number;
 }
 
 export function createScoreActions(context: StoreContext) {
   const { connection, services, state } = context;
 
   function changeScore(request: ScoreRequest, onRetry?: () => void): boolean {
-    const { counterId, kind, round } = request;
-    const isTap = kind === 'tap';
+    const { counterId, kind, requestedDelta } = request;
+    const board = requireBoard(state.getState());
+    const { group, latestChange } = board;
+    const counter = requireCounter(board, counterId);
+    const { score, delta, isClamped } = applyDelta(
+      counter.score,
+      requestedDelta,
+    );
+    const scoreEvent = {
+      counterId,
+      isTap: kind === 'tap',
+      isClamped,
+      runningDelta: 0,
+    };
 
-    const isCommitted = commitWrite(
-      context,
-      () => {
-        const board = requireBoard(state.getState());
-        const { group, latestChange } = board;
-        const oldScore = requireCounter(board, counterId).score;
-        const requestedDelta = request.getRequestedDelta(oldScore, board);
-        const { score, delta, isClamped } = applyDelta(
-          oldScore,
-          requestedDelta,
-        );
-        const scoreEvent = { counterId, isTap, isClamped, runningDelta: 0 };
-        // Nothing is written, so the current toast's Undo stays valid.
-        if (delta === 0) return { scoreEvent, toast: state.getState().toast };
-
-        const stored = writeScoreChange(context, latestChange, {
-          groupId: group.id,
-          sequence: (latestChange?.sequence ?? 0) + 1,
+    const writeChange = () => {
+      const stored = writeScoreChange(context, latestChange, {
+        groupId: group.id,
+        sequence: (latestChange?.sequence ?? 0) + 1,
+        counterId,
+        kind,
+        delta,
+        scoreAfter: score,
+        round: request.round ?? group.currentRound,
+        entryRound: group.currentRound,
+        changedAt: services.clock.getTimeMs(),
+      });
+      const runningDelta = scoreEvent.isTap ? stored.mergedDelta : 0;
+      return {
+        board: writeScore(
+          context,
+          board,
           counterId,
-          kind,
-          delta,
-          scoreAfter: score,
-          round: round ?? group.currentRound,
-          entryRound: group.currentRound,
-          changedAt: services.clock.getTimeMs(),
-        });
-        const runningDelta = isTap ? stored.mergedDelta : 0;
-        return {
-          board: writeScore(
-            context,
-            board,
-            counterId,
-            score,
-            stored.latestChange,
-          ),
-          scoreEvent: { ...scoreEvent, runningDelta },
-        };
-      },
-      onRetry,
-    );
+          score,
+          stored.latestChange,
+        ),
+        scoreEvent: { ...scoreEvent, runningDelta },
+      };
+    };
 
-    if (isCommitted) reportScore(counterId);
-    return isCommitted;
-  }
+    if (delta === 0) state.setState({ scoreEvent });
+    else if (!commitWrite(context, writeChange, onRetry)) return false;
 
-  function reportScore(counterId: string): void {
-    const { board, scoreEvent } = state.getState();
-    const { name, score } = requireCounter(requireBoard({ board }), counterId);
-    playHaptic(
-      context,
-      scoreEvent?.isClamped ? 'scoreClamped' : 'scoreChanged',
-    );
-    services.screenReader.announceText(`${name} ${formatScore(score)}`);
+    if (isClamped) playHaptic(context, 'scoreClamped');
+    else if (delta !== 0) playHaptic(context, 'scoreChanged');
+    services.screenReader.announceText(`${counter.name} ${formatScore(score)}`);
+    return true;
   }
 
   function tapCounter(counterId: string, delta: 1 | -1): boolean {
-    return changeScore(
-      { counterId, kind: 'tap', getRequestedDelta: () => delta },
-      () => tapCounter(counterId, delta),
+    return changeScore({ counterId, kind: 'tap', requestedDelta: delta }, () =>
+      tapCounter(counterId, delta),
     );
   }
 
   function applyKeypadEntry(entry: KeypadEntry): boolean {
     const { counterId, mode, amount, round } = entry;
-    const getCurrentValue = (score: number) =>
-      round === undefined
-        ? score
-        : selectCounterRoundScore(connection, counterId, round);
-    return changeScore({
-      counterId,
-      kind: 'keypad',
-      round,
-      getRequestedDelta: (score) =>
-        getKeypadDelta(mode, amount, getCurrentValue(score)),
-    });
+    const board = requireBoard(state.getState());
+    let currentValue = requireCounter(board, counterId).score;
+    if (round !== undefined) {
+      try {
+        currentValue = selectCounterRoundScore(connection, counterId, round);
+      } catch (error) {
+        reportWriteFailure(context, error);
+        return false;
+      }
+    }
+    const requestedDelta = getKeypadDelta(mode, amount, currentValue);
+    return changeScore({ counterId, kind: 'keypad', requestedDelta, round });
   }
 
   function resetCounter(counterId: string): boolean {
-    return changeScore({
-      counterId,
-      kind: 'reset',
-      getRequestedDelta: (score, { group }) => group.initialScore - score,
-    });
+    const board = requireBoard(state.getState());
+    const { score } = requireCounter(board, counterId);
+    const requestedDelta = board.group.initialScore - score;
+    return changeScore({ counterId, kind: 'reset', requestedDelta });
   }
 
   return { tapCounter, applyKeypadEntry, resetCounter };
