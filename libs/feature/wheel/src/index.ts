@@ -1,1 +1,1 @@
-export const WheelScreen = () => null;
+export { WheelScreen } from './ui/WheelScreen/WheelScreen';
