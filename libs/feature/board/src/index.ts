@@ -1,2 +1,2 @@
-export const GroupBoardScreen = () => null;
-export const BoardMenuSheet = () => null;
+export { BoardMenuSheet } from './ui/BoardMenuSheet/BoardMenuSheet';
+export { GroupBoardScreen } from './ui/GroupBoardScreen/GroupBoardScreen';

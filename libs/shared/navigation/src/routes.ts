@@ -3,7 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** Parameters are ids, never records. Routes without a groupId act on the store's open group. */
 export type RouteParams = {
   GroupList: undefined;
-  GroupBoard: undefined;
+  /** The board runs command, then clears it. */
+  GroupBoard: { command?: 'resetAll' | 'exportCsv' } | undefined;
   History: undefined;
   ResultDetail: { resultId: string };
   ScoreLog: { initialView: 'rounds' | 'changes' };

@@ -1,0 +1,30 @@
+import { radii, sizes, spacing } from '@fivebar/shared-theme';
+import { StyleSheet } from 'react-native';
+import { CARD_HEADER_HEIGHT } from '../../layout/cardLayout';
+
+export const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.sm, borderRadius: radii.card },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: CARD_HEADER_HEIGHT,
+  },
+  headerWithoutHandle: { paddingEnd: spacing.md },
+  nameButton: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+    paddingStart: spacing.md,
+    paddingTop: spacing.xs,
+  },
+  smallNameButton: { gap: 6, paddingStart: 10, paddingTop: 0 },
+  name: { flexShrink: 1 },
+  headerSpace: { flexGrow: 1, alignSelf: 'stretch' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  score: { flex: 1, alignSelf: 'stretch' },
+  // The score's line box is taller than its digits; the excess must not take the header's touches.
+  scoreButton: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,105 @@
+import { useAppNavigation } from '@fivebar/shared-navigation';
+import type { BoardCounter } from '@fivebar/shared-store';
+import {
+  EmojiDisc,
+  FeedbackPressable,
+  Typography,
+  useCounterColors,
+} from '@fivebar/shared-ui';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useClampFeedback } from '../../hooks/useClampFeedback';
+import type { CardLayout } from '../../layout/cardLayout';
+import { CardScore } from '../CardScore/CardScore';
+import { DeltaBadge } from '../DeltaBadge/DeltaBadge';
+import { LeaderCrown } from '../LeaderCrown/LeaderCrown';
+import { StepButton } from '../StepButton/StepButton';
+import { styles } from './CounterCard.styles';
+
+interface CounterCardProps {
+  counter: BoardCounter;
+  layout: CardLayout;
+  handle: ReactNode;
+}
+
+/** Reads no score: CardScore, DeltaBadge and LeaderCrown subscribe, so a tap renders only them. */
+export function CounterCard({ counter, layout, handle }: CounterCardProps) {
+  const { id: counterId, name, emoji, colorHex } = counter;
+  const { width, height, isSmall, isStacked } = layout;
+  const navigation = useAppNavigation();
+  const { foregroundColor, fillStyle } = useCounterColors(colorHex);
+  const { shakeStyle, flashStyle } = useClampFeedback(counterId);
+  const openEditor = () => navigation.navigate('CounterEditor', { counterId });
+  const openKeypad = () => navigation.navigate('Keypad', { counterId });
+
+  const score = (
+    <Animated.View style={[styles.score, flashStyle]}>
+      <FeedbackPressable
+        // CardScore is the accessible element, because its name changes with each tap.
+        accessible={false}
+        role="none"
+        tabIndex={-1}
+        onPress={openKeypad}
+        onLongPress={openEditor}
+        style={styles.scoreButton}
+      >
+        <CardScore
+          counter={counter}
+          area={layout.scoreArea}
+          color={foregroundColor}
+          onActivate={openKeypad}
+        />
+      </FeedbackPressable>
+    </Animated.View>
+  );
+
+  return (
+    <Animated.View
+      style={[styles.card, fillStyle, { width, height }, shakeStyle]}
+    >
+      <View style={[styles.header, !handle && styles.headerWithoutHandle]}>
+        <FeedbackPressable
+          aria-label={`Edit ${name}`}
+          onPress={openEditor}
+          onLongPress={openEditor}
+          style={[styles.nameButton, isSmall && styles.smallNameButton]}
+        >
+          <EmojiDisc emoji={emoji} size={isSmall ? 26 : 32} />
+          <Typography
+            variant="heading"
+            fontSize={isSmall ? 17 : 22}
+            color={foregroundColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.name}
+          >
+            {name}
+          </Typography>
+        </FeedbackPressable>
+        <LeaderCrown
+          counter={counter}
+          color={foregroundColor}
+          isSmall={isSmall}
+        />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onLongPress={openEditor}
+          style={styles.headerSpace}
+        />
+        {handle}
+        <DeltaBadge
+          counter={counter}
+          isBesideHandle={Boolean(handle) && !isSmall}
+        />
+      </View>
+      {isStacked && score}
+      <View style={styles.row}>
+        <StepButton counter={counter} delta={-1} layout={layout} />
+        {!isStacked && score}
+        <StepButton counter={counter} delta={1} layout={layout} />
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,27 @@
+import { useBoard, type BoardCounter } from '@fivebar/shared-store';
+import { Icon } from '@fivebar/shared-ui';
+import { View } from 'react-native';
+import { styles } from './LeaderCrown.styles';
+
+interface LeaderCrownProps {
+  counter: BoardCounter;
+  color: string;
+  isSmall: boolean;
+}
+
+export function LeaderCrown({ counter, color, isSmall }: LeaderCrownProps) {
+  const isLeading = useBoard(
+    ({ scores, leadingScore }) => scores.get(counter.id) === leadingScore,
+  );
+  if (!isLeading) return null;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${counter.name} leads`}
+      style={isSmall ? styles.smallCrown : styles.crown}
+    >
+      <Icon name="crown" size={isSmall ? 18 : 22} color={color} />
+    </View>
+  );
+}
