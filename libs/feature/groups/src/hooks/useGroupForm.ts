@@ -1,6 +1,5 @@
 import type { GroupDraft } from '@fivebar/shared-domain';
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
 import {
   createFormValues,
   validateGroupForm,
@@ -37,7 +36,7 @@ export function useGroupForm(
   return {
     values,
     errors: visibleErrors,
-    hasUnsavedChanges: !shallow(values, initialValues),
+    hasUnsavedChanges: JSON.stringify(values) !== JSON.stringify(initialValues),
     isScoringConfigExpanded,
     setIsScoringConfigExpanded,
     updateValues,

@@ -7,7 +7,7 @@ import {
   type AppStore,
   type GroupSummary,
 } from '@fivebar/shared-store';
-import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 interface GroupListSnapshot {
@@ -46,10 +46,15 @@ export function useGroupListSnapshot(): GroupListSnapshot | null {
     [store],
   );
 
-  // A layout effect, so that no frame shows the previous snapshot.
-  useLayoutEffect(() => {
+  // Refreshing during render means that no frame shows the previous snapshot.
+  const [wasVisible, setWasVisible] = useState(false);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    if (isVisible) refreshSnapshot();
+  }
+
+  useEffect(() => {
     if (!isVisible) return;
-    refreshSnapshot();
     const unsubscribe = store.state.subscribe((current, previous) => {
       if (current.commitCount !== previous.commitCount) refreshSnapshot();
     });

@@ -80,7 +80,7 @@ export function GroupForm({
         onSubmitEditing={submitForm}
       />
       <View>
-        <SectionLabel aria-hidden>Sort by score</SectionLabel>
+        <SectionLabel aria-hidden>Sort counters</SectionLabel>
         <SegmentedControl
           label="Sort mode"
           options={SORT_MODE_OPTIONS}

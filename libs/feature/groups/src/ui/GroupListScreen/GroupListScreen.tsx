@@ -1,4 +1,5 @@
 import type { ScreenProps } from '@fivebar/shared-navigation';
+import { useActions } from '@fivebar/shared-store';
 import {
   EmptyState,
   IconButton,
@@ -12,10 +13,15 @@ import { GroupList } from '../GroupList/GroupList';
 
 export function GroupListScreen({ navigation }: ScreenProps<'GroupList'>) {
   const snapshot = useGroupListSnapshot();
+  const { pickBackupFile } = useActions();
   const openEditor = useSubmitHandler(() =>
     navigation.navigate('GroupEditor', {}),
   );
   const openSettings = useSubmitHandler(() => navigation.navigate('Settings'));
+
+  async function startRestore(): Promise<void> {
+    if (await pickBackupFile()) navigation.navigate('BackupRestore');
+  }
 
   if (!snapshot) return null;
   const hasGroups = snapshot.groups.length > 0;
@@ -52,6 +58,10 @@ export function GroupListScreen({ navigation }: ScreenProps<'GroupList'>) {
           title="No groups yet"
           helpText="A group holds the counters and results for one game, match or tally."
           action={{ label: 'Create group', icon: 'plus', onPress: openEditor }}
+          secondaryAction={{
+            label: 'Restore a backup',
+            onPress: () => void startRestore(),
+          }}
         />
       )}
     </ScreenContainer>
