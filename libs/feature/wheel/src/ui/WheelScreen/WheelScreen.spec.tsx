@@ -1,0 +1,139 @@
+import { advanceTime, launchOnBoard, pressButton } from '@fivebar/test/support';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+
+const SPIN_TIMEOUT_MS = 4000;
+const COUNTERS = [
+  { name: 'Ana', colorHex: '#FF6B5E', emoji: '🦊' },
+  { name: 'Ben', colorHex: '#FFC83D' },
+  { name: 'Chloé', colorHex: '#4FD08A' },
+];
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+function openWheel() {
+  pressButton('Random wheel');
+  fireEvent(screen.getByRole('img'), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 440 } },
+  });
+}
+
+async function launchOnWheel(settings = {}) {
+  const services = await launchOnBoard({ counters: COUNTERS }, settings);
+  openWheel();
+  return services;
+}
+
+function queryWheelText(text) {
+  return within(screen.getByRole('img')).queryByText(text, INCLUDE_HIDDEN);
+}
+
+async function spinToIndex({ randomSource }, index, buttonName = 'Spin') {
+  randomSource.queuedValues.push(index);
+  pressButton(buttonName);
+  await advanceTime(SPIN_TIMEOUT_MS);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('the slices', () => {
+  it("have the counters' colors, in position order", async () => {
+    await launchOnWheel();
+
+    const fills = screen
+      .UNSAFE_getAllByType(Path)
+      .map(({ props }) => props.fill);
+    expect(fills.join()).toContain('#FF6B5E,#FFC83D,#4FD08A');
+  });
+
+  it.each(['Ana', '🦊'])('show %s', async (text) => {
+    await launchOnWheel();
+
+    expect(queryWheelText(text)).not.toBeNull();
+  });
+
+  it('omit emoji when they are hidden', async () => {
+    await launchOnWheel({ showEmoji: false });
+
+    expect(queryWheelText('🦊')).toBeNull();
+  });
+});
+
+describe('a spin', () => {
+  it('shows the name at the drawn index', async () => {
+    const services = await launchOnWheel();
+
+    await spinToIndex(services, 2);
+
+    expect(screen.getByRole('heading', { name: 'Chloé' })).toBeOnTheScreen();
+  });
+
+  it('announces the name', async () => {
+    const services = await launchOnWheel();
+
+    await spinToIndex(services, 1);
+
+    expect(services.screenReader.announcements).toEqual([
+      'The wheel picked Ben',
+    ]);
+  });
+
+  it('plays one haptic', async () => {
+    const services = await launchOnWheel();
+
+    await spinToIndex(services, 0);
+
+    expect(services.haptics.playedEvents).toEqual(['wheelStopped']);
+  });
+
+  it('draws the index before the animation', async () => {
+    const { randomSource } = await launchOnWheel();
+    randomSource.queuedValues.push(1);
+
+    pressButton('Spin');
+
+    expect(randomSource.queuedValues).toEqual([]);
+  });
+
+  it('still runs after 3 seconds', async () => {
+    await launchOnWheel();
+
+    pressButton('Spin');
+    await advanceTime(3000);
+
+    expect(screen.getByRole('button', { name: 'Spin' })).toBeDisabled();
+  });
+
+  it('picks once when Spin is pressed twice', async () => {
+    const { screenReader } = await launchOnWheel();
+
+    pressButton('Spin');
+    pressButton('Spin');
+    await advanceTime(2 * SPIN_TIMEOUT_MS);
+
+    expect(screenReader.announcements).toHaveLength(1);
+  });
+
+  it('announces a name that is picked twice in a row both times', async () => {
+    const services = await launchOnWheel();
+
+    await spinToIndex(services, 0);
+    await spinToIndex(services, 0, 'Spin again');
+
+    expect(services.screenReader.announcements).toEqual([
+      'The wheel picked Ana',
+      'The wheel picked Ana',
+    ]);
+  });
+
+  it('announces nothing after the screen is left', async () => {
+    const { screenReader } = await launchOnWheel();
+    pressButton('Spin');
+    await advanceTime(1000);
+
+    pressButton('Back');
+    await advanceTime(SPIN_TIMEOUT_MS);
+
+    expect(screenReader.announcements).toEqual([]);
+  });
+});
