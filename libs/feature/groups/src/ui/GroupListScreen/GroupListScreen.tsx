@@ -1,5 +1,5 @@
 import type { ScreenProps } from '@fivebar/shared-navigation';
-import { useActions } from '@fivebar/shared-store';
+import { useActions, useAppState } from '@fivebar/shared-store';
 import {
   EmptyState,
   IconButton,
@@ -14,6 +14,7 @@ import { GroupList } from '../GroupList/GroupList';
 export function GroupListScreen({ navigation }: ScreenProps<'GroupList'>) {
   const snapshot = useGroupListSnapshot();
   const { pickBackupFile } = useActions();
+  const isPickingBackup = useAppState((state) => state.isPickingBackup);
   const openEditor = useSubmitHandler(() =>
     navigation.navigate('GroupEditor', {}),
   );
@@ -60,6 +61,7 @@ export function GroupListScreen({ navigation }: ScreenProps<'GroupList'>) {
           action={{ label: 'Create group', icon: 'plus', onPress: openEditor }}
           secondaryAction={{
             label: 'Restore a backup',
+            isLoading: isPickingBackup,
             onPress: () => void startRestore(),
           }}
         />

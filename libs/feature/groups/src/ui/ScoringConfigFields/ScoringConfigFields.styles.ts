@@ -5,5 +5,5 @@ export const styles = StyleSheet.create({
   fields: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.xs },
   scoreRow: { flexDirection: 'row', gap: spacing.sm },
   scoreField: { flex: 1 },
-  helpText: { paddingHorizontal: spacing.xs },
+  helpText: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import type { WinnerRule } from '@fivebar/shared-domain';
 import {
+  FieldError,
   SectionLabel,
   SegmentedControl,
   SwitchRow,
@@ -27,6 +28,7 @@ const SCORE_FIELD_PROPS = {
   returnKeyType: 'done',
   autoCorrect: false,
   selectTextOnFocus: true,
+  isErrorTextHidden: true,
   placement: 'background',
   style: styles.scoreField,
 } as const;
@@ -44,30 +46,38 @@ export function ScoringConfigFields({
   game,
   onChange,
 }: ScoringConfigFieldsProps) {
+  const scoreError = errors.initialScore ?? errors.targetScore;
+
   return (
     <View>
       <View style={styles.fields}>
-        <View style={styles.scoreRow}>
-          <TextField
-            {...SCORE_FIELD_PROPS}
-            label="Starting score"
-            placeholder="0"
-            value={values.initialScore}
-            error={errors.initialScore}
-            onChangeText={(initialScore) => onChange({ initialScore })}
-          />
-          <TextField
-            {...SCORE_FIELD_PROPS}
-            label="Target score"
-            placeholder="None"
-            value={values.targetScore}
-            error={errors.targetScore}
-            onChangeText={(targetScore) => onChange({ targetScore })}
-          />
+        <View>
+          <View style={styles.scoreRow}>
+            <TextField
+              {...SCORE_FIELD_PROPS}
+              label="Starting score"
+              placeholder="0"
+              value={values.initialScore}
+              error={errors.initialScore}
+              onChangeText={(initialScore) => onChange({ initialScore })}
+            />
+            <TextField
+              {...SCORE_FIELD_PROPS}
+              label="Target score"
+              placeholder="None"
+              value={values.targetScore}
+              error={errors.targetScore}
+              onChangeText={(targetScore) => onChange({ targetScore })}
+            />
+          </View>
+          {scoreError ? (
+            <FieldError message={scoreError} />
+          ) : (
+            <Typography variant="caption" tone="muted" style={styles.helpText}>
+              {getInitialScoreHelp(values, game)}
+            </Typography>
+          )}
         </View>
-        <Typography variant="caption" tone="muted" style={styles.helpText}>
-          {getInitialScoreHelp(values, game)}
-        </Typography>
         <View>
           <SectionLabel aria-hidden>Winner</SectionLabel>
           <SegmentedControl
