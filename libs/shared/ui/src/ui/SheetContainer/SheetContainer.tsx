@@ -63,6 +63,7 @@ export function SheetContainer({
     paddingRight: insets.right,
   };
   const hasHeaderContent = Boolean(headerContent);
+  const isHeaderTall = hasHeaderContent || (!isTitleHidden && !isShortWindow);
   const sheetLayout = { maxWidth, paddingBottom: insets.bottom };
 
   return (
@@ -80,10 +81,7 @@ export function SheetContainer({
           <GestureDetector gesture={swipeGesture}>
             <View
               collapsable={false}
-              style={[
-                styles.header,
-                !isTitleHidden && !isShortWindow && styles.tallHeader,
-              ]}
+              style={[styles.header, isHeaderTall && styles.tallHeader]}
             >
               <View style={styles.grabber} />
               {hasHeaderContent && (
