@@ -7,6 +7,8 @@ import {
 } from '@fivebar/shared-domain';
 import { getAmount, type KeypadInput } from './keypadInput';
 
+const MAX_EQUATION_LENGTH = 22;
+
 const OPERATORS: Record<KeypadMode, string> = {
   add: '+',
   subtract: MINUS_SIGN,
@@ -41,9 +43,8 @@ export function getPreview(
   const requestedDelta = getKeypadDelta(mode, amount, currentValue);
   const { delta, isClamped } = applyDelta(totalScore, requestedDelta);
   const after = formatScore(currentValue + delta);
-  const text =
-    mode === 'set'
-      ? `${before} → ${after}`
-      : `${before} ${OPERATORS[mode]} ${formatScore(amount)} = ${after}`;
-  return { text, isClamped };
+  const equation = `${before} ${OPERATORS[mode]} ${formatScore(amount)} = ${after}`;
+  // A longer equation would leave no room for the counter's name.
+  const hasEquation = mode !== 'set' && equation.length <= MAX_EQUATION_LENGTH;
+  return { text: hasEquation ? equation : `${before} → ${after}`, isClamped };
 }

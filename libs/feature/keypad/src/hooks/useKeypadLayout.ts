@@ -16,6 +16,7 @@ type LayoutVariant = keyof typeof RESERVED_HEIGHTS;
 export function useKeypadLayout(): {
   variant: LayoutVariant;
   keyHeight: number;
+  isDisplayCompact: boolean;
 } {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -30,5 +31,9 @@ export function useKeypadLayout(): {
     MAX_KEY_HEIGHT,
     Math.max(sizes.touchTarget, Math.floor(rowHeight)),
   );
-  return { variant, keyHeight };
+  // Beside keys of full height, the display's column has room for its regular size.
+  const isDisplayCompact = isLandscapePhone
+    ? keyHeight < MAX_KEY_HEIGHT
+    : variant === 'compact';
+  return { variant, keyHeight, isDisplayCompact };
 }

@@ -5,5 +5,6 @@ export const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   columns: { flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1 },
-  buttonRow: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
+  buttonRow: { flexDirection: 'row', gap: spacing.sm },
+  headerButtonRow: { flex: 1.5 },
 });

@@ -14,6 +14,7 @@ import { SuggestedEmoji } from '../SuggestedEmoji/SuggestedEmoji';
 import { styles } from './CounterFormSheet.styles';
 
 const MIN_HEIGHT_FOR_FULL_PREVIEW = 700;
+const MIN_WIDTH_FOR_TWO_COLUMNS = 640;
 const SHORT_WINDOW_MAX_WIDTH = 720;
 
 interface CounterFormSheetProps {
@@ -44,7 +45,9 @@ export function CounterFormSheet({
   children,
 }: CounterFormSheetProps) {
   const isShortWindow = useIsShortWindow();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PREVIEW;
+  const { width, height } = useWindowDimensions();
+  const isTwoColumn = isShortWindow && width >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const isCompact = height < MIN_HEIGHT_FOR_FULL_PREVIEW;
   const { palette } = useGroupColors();
   const { draft, savedDraft, updateDraft } = form;
 
@@ -54,8 +57,12 @@ export function CounterFormSheet({
   const preview = (
     <CounterPreview draft={draft} score={score} isCompact={isCompact} />
   );
-  const buttonRow = <View style={styles.buttonRow}>{saveButtons}</View>;
-  const columnStyle = [styles.stack, isShortWindow && styles.column];
+  const buttonRow = (
+    <View style={[styles.buttonRow, isShortWindow && styles.headerButtonRow]}>
+      {saveButtons}
+    </View>
+  );
+  const columnStyle = [styles.stack, isTwoColumn && styles.column];
 
   return (
     <SheetContainer
@@ -73,7 +80,7 @@ export function CounterFormSheet({
       footer={!isShortWindow && buttonRow}
     >
       {!isCompact && preview}
-      <View style={isShortWindow ? styles.columns : styles.stack}>
+      <View style={isTwoColumn ? styles.columns : styles.stack}>
         <View style={columnStyle}>
           <CounterFields
             form={form}

@@ -2,8 +2,12 @@ import { spacing } from '@fivebar/shared-theme';
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  addAnotherButton: { flexGrow: 1, flexShrink: 1 },
-  saveButton: { flexGrow: 2, paddingHorizontal: spacing.xl },
+  addAnotherButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+  },
+  saveButton: { flexGrow: 2, paddingHorizontal: spacing.lg },
   confirmation: {
     flexDirection: 'row',
     alignItems: 'center',

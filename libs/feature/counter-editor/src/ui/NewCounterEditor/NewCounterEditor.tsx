@@ -26,7 +26,7 @@ export function NewCounterEditor() {
 
   return (
     <CounterFormSheet
-      title="New counter"
+      title="Add counter"
       form={form}
       score={initialScore}
       shouldFocusName

@@ -1,3 +1,4 @@
+import { formatScore } from '@fivebar/shared-domain';
 import {
   requireCounter,
   useBoard,
@@ -16,10 +17,21 @@ import { formatEntry, getPreview } from '../../keypadText';
 import { styles } from './KeypadDisplay.styles';
 
 const MAX_SHORT_ENTRY_DIGIT_COUNT = 4;
-const MAX_SHORT_PREVIEW_LENGTH = 22;
 
-const REGULAR_SIZES = { disc: 32, name: 21, entry: 56, longEntry: 40 };
-const COMPACT_SIZES = { disc: 24, name: 17, entry: 30, longEntry: 28 };
+const REGULAR_SIZES = {
+  disc: 32,
+  name: 21,
+  preview: 17,
+  entry: 56,
+  longEntry: 40,
+};
+const COMPACT_SIZES = {
+  disc: 24,
+  name: 17,
+  preview: 15,
+  entry: 30,
+  longEntry: 28,
+};
 
 interface KeypadDisplayProps {
   /** Render with key={counter.id}: the round's score is read on mount and after commits. */
@@ -47,7 +59,7 @@ export function KeypadDisplay({
 
   const preview = getPreview(input, roundScore ?? totalScore, totalScore);
   const captions = [
-    round !== undefined && `Round ${round}`,
+    round !== undefined && `Round ${formatScore(round)}`,
     preview.isClamped ? 'Score limit' : progressText,
   ];
   const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
@@ -78,7 +90,7 @@ export function KeypadDisplay({
           {...textProps}
           value={preview.text}
           variant="label"
-          fontSize={preview.text.length > MAX_SHORT_PREVIEW_LENGTH ? 13 : 17}
+          fontSize={sizes.preview}
           adjustsFontSizeToFit
           style={styles.numericText}
         />

@@ -25,7 +25,7 @@ const MODE_OPTIONS: SegmentOption<KeypadMode>[] = [
 
 export function KeypadSheet({ route }: ScreenProps<'Keypad'>) {
   const { counterId, round } = route.params;
-  const { variant, keyHeight } = useKeypadLayout();
+  const { variant, keyHeight, isDisplayCompact } = useKeypadLayout();
   const keypad = useKeypad(counterId, round);
   const { input, dispatch, sequence } = keypad;
   if (!sequence.counter) return <MissingRecordRedirect />;
@@ -42,7 +42,7 @@ export function KeypadSheet({ route }: ScreenProps<'Keypad'>) {
           ? `${sequence.index + 1} of ${sequence.counterCount}`
           : undefined
       }
-      isCompact={isCompact}
+      isCompact={isDisplayCompact}
     />
   );
   const modeSwitch = (

@@ -13,6 +13,9 @@ import { ScrollView, View } from 'react-native';
 import { formatQuickValue } from '../../keypadText';
 import { styles } from './QuickValueChips.styles';
 
+// Beyond this count the chips need the width of the edit button's label.
+const MAX_CHIP_COUNT_BESIDE_LABEL = 4;
+
 interface QuickValueChipsProps {
   mode: KeypadMode;
   isCompact: boolean;
@@ -53,7 +56,7 @@ export function QuickValueChips({
           />
         ))}
       </ScrollView>
-      {isCompact ? (
+      {isCompact || quickValues.length > MAX_CHIP_COUNT_BESIDE_LABEL ? (
         <IconButton {...editButton} icon="pencil-outline" iconSize={22} />
       ) : (
         <PillButton {...editButton} variant="text" style={styles.editButton} />
