@@ -3,6 +3,8 @@ import { format } from 'node:util';
 const EXPECTED_MESSAGES = [
   // react-native-sortables passes dependency arrays to Reanimated hooks.
   '[Reanimated] Dependencies should only be used on the web',
+  // The test renderer gives a scroll view no native tag, which useScrollOffset requires.
+  '[Reanimated] animatedRef is not initialized in useScrollOffset',
 ];
 
 const unexpectedMessages: string[] = [];

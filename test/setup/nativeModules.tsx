@@ -20,3 +20,9 @@ jest.mock('react-native-safe-area-context', () => {
     ),
   };
 });
+
+// react-native-screens mounts LogBox in each iOS modal, and it sets state from a timer outside act.
+jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => ({
+  __esModule: true,
+  default: () => null,
+}));
