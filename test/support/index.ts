@@ -1,4 +1,6 @@
 export * from '../../dev/sampleData/addSampleGroup';
+export * from './counterEditorSteps';
 export * from './groupList';
+export * from './keypadSteps';
 export * from './renderFivebar';
 export * from './testStore';
