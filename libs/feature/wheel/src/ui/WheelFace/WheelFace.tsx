@@ -16,6 +16,7 @@ const AXLE_RADIUS_RATIO = 0.05;
 const MAX_DIVIDER_WIDTH = 3;
 /** The width in points that all dividers share, so that thin slices keep their color. */
 const TOTAL_DIVIDER_WIDTH = 40;
+const MAX_DIVIDED_SLICE_COUNT = 80;
 
 interface WheelFaceProps {
   counters: readonly BoardCounter[];
@@ -36,6 +37,7 @@ export const WheelFace = memo(function WheelFace({
     TOTAL_DIVIDER_WIDTH / sliceCount,
     MAX_DIVIDER_WIDTH,
   );
+  const hasDividers = sliceCount <= MAX_DIVIDED_SLICE_COUNT;
   const slices = counters.map((counter) => ({
     ...counter,
     hasEmoji: isEmojiVisible && counter.emoji !== null,
@@ -55,7 +57,7 @@ export const WheelFace = memo(function WheelFace({
             key={id}
             d={getSlicePath(index, sliceCount, radius)}
             fill={colorHex}
-            stroke={colors.background}
+            stroke={hasDividers ? colors.background : colorHex}
             strokeWidth={dividerWidth}
             strokeLinejoin="round"
           />
