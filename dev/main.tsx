@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { FivebarRoot } from 'fivebar/src/FivebarRoot';
 import { StyleSheet, View } from 'react-native';
+import { ignoreRetargetedClicks } from './ignoreRetargetedClicks';
 import { loadFonts } from './loadFonts';
 import { getPageElement } from './pageElements';
 import { getScenario } from './scenarios';
@@ -21,6 +22,7 @@ async function loadServices(scenarioName: string | null) {
 }
 
 async function startPreview() {
+  ignoreRetargetedClicks();
   const query = new URLSearchParams(location.search);
   document.body.classList.toggle(
     'simulated-insets',
