@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -28,6 +28,7 @@ interface SheetContainerProps {
   /** Asks before Close, the backdrop, a swipe or Android back dismisses the sheet. */
   hasUnsavedChanges?: boolean;
   maxWidth?: number;
+  bodyRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 }
 
@@ -39,6 +40,7 @@ export function SheetContainer({
   footer,
   hasUnsavedChanges = false,
   maxWidth = sizes.maxSheetWidth,
+  bodyRef,
   children,
 }: SheetContainerProps) {
   const styles = useThemedStyles(createStyles);
@@ -102,6 +104,7 @@ export function SheetContainer({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={bodyRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             style={styles.body}
