@@ -1,6 +1,7 @@
 import { MAX_SCORE, MIN_SCORE } from '@fivebar/shared-domain';
 import {
   addSampleGroup,
+  playRounds,
   saveResult,
   setScores,
 } from '../sampleData/addSampleGroup';
@@ -43,4 +44,21 @@ export function addExtremeGroup(store: SampleStore): void {
     results: [scores],
     scores,
   });
+}
+
+/** A saved game and a game in progress, each with 30 counters and 50 rounds. */
+export function addLongGame(store: SampleStore): void {
+  const counters = createSampleCounters(30);
+  const rounds = Array.from({ length: 50 }, (_, roundIndex) =>
+    counters.map((_counter, index) => (index * 7 + roundIndex * 11) % 23),
+  );
+  addSampleGroup(store, {
+    name: 'League',
+    initialScore: 100,
+    tracksRounds: true,
+    counters,
+  });
+  playRounds(store, rounds);
+  saveResult(store);
+  playRounds(store, rounds);
 }

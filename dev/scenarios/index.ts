@@ -4,7 +4,7 @@ import {
   type SampleStore,
 } from '../sampleData/createSampleStore';
 import { addDemoGroups } from './demo';
-import { addExtremeGroup, addGroupOfSize } from './edgeCases';
+import { addExtremeGroup, addGroupOfSize, addLongGame } from './edgeCases';
 
 /** Prepares services that have empty in-memory storage, before the root mounts. */
 export type Scenario = (services: DeviceServices) => Promise<void> | void;
@@ -23,6 +23,7 @@ const SCENARIOS: Record<string, Scenario> = {
     await services.keyValueStorage.setItem('lastOpenedGroupId', '');
   },
   extremes: createDataScenario(addExtremeGroup),
+  'long-game': createDataScenario(addLongGame),
   ...Object.fromEntries(
     SAMPLE_COUNTER_COUNTS.map((counterCount) => [
       `counters-${counterCount}`,

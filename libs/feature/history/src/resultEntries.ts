@@ -1,4 +1,4 @@
-import { formatScore, type ResultEntry } from '@fivebar/shared-domain';
+import type { ResultEntry } from '@fivebar/shared-domain';
 import type { CounterIdentity, RoundsColumn } from '@fivebar/shared-ui';
 
 export function getCounterIdentity({
@@ -18,13 +18,4 @@ export function getRoundsColumns(
     .flatMap(({ counterName, roundScores, ...entry }) =>
       roundScores ? [{ ...entry, name: counterName, roundScores }] : [],
     );
-}
-
-const MAX_FULL_SIZE_SCORE_LENGTH = 4;
-const LONG_SCORE_SCALE = 0.7;
-
-/** Reduces fontSize for a long score, which leaves room for the name beside it. */
-export function getScoreFontSize(score: number, fontSize: number): number {
-  const isLong = formatScore(score).length > MAX_FULL_SIZE_SCORE_LENGTH;
-  return isLong ? Math.round(fontSize * LONG_SCORE_SCALE) : fontSize;
 }

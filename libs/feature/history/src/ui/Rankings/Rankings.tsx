@@ -9,11 +9,10 @@ import {
   Typography,
   useCounterColors,
 } from '@fivebar/shared-ui';
-import { getCounterIdentity, getScoreFontSize } from '../../resultEntries';
+import { getCounterIdentity } from '../../resultEntries';
 import { styles } from './Rankings.styles';
 
 const MAX_NUMBER_FONT_SCALE = 1.3;
-const MAX_LARGE_NAME_LENGTH = 12;
 
 function getEntryLabel({ rank, counterName, score }: ResultEntry): string {
   return `Rank ${rank}, ${counterName}, ${formatScore(score)}`;
@@ -37,33 +36,30 @@ function WinnerBand({ entry }: { entry: ResultEntry }) {
         maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
         style={styles.rank}
       />
-      <EmojiDisc emoji={emoji} size={48} />
-      <View style={styles.name}>
-        <View style={styles.winnerLabel}>
-          <Icon name="crown" size={16} color={foregroundColor} />
-          <Typography
-            variant="section"
-            color={foregroundColor}
-            maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
-          >
-            Winner
+      <EmojiDisc emoji={emoji} size={44} />
+      <View style={styles.winnerSummary}>
+        <View style={styles.winnerName}>
+          <View style={styles.winnerLabel}>
+            <Icon name="crown" size={16} color={foregroundColor} />
+            <Typography
+              variant="section"
+              color={foregroundColor}
+              maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+            >
+              Winner
+            </Typography>
+          </View>
+          <Typography variant="heading" color={foregroundColor}>
+            {counterName}
           </Typography>
         </View>
-        <Typography
-          variant="heading"
-          fontSize={counterName.length > MAX_LARGE_NAME_LENGTH ? 17 : 23}
+        <ScoreText
+          value={score}
+          fontSize={32}
           color={foregroundColor}
-        >
-          {counterName}
-        </Typography>
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+        />
       </View>
-      <ScoreText
-        value={score}
-        fontSize={getScoreFontSize(score, 34)}
-        color={foregroundColor}
-        maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
-        style={styles.score}
-      />
     </View>
   );
 }
@@ -85,12 +81,11 @@ function RankingRow({ entry }: { entry: ResultEntry }) {
         style={styles.rank}
       />
       <CounterAvatar {...getCounterIdentity(entry)} />
-      <Typography variant="label" fontSize={18} style={styles.name}>
+      <Typography variant="label" style={styles.name}>
         {entry.counterName}
       </Typography>
       <ScoreText
         value={entry.score}
-        fontSize={getScoreFontSize(entry.score, 24)}
         maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
         style={styles.score}
       />

@@ -42,7 +42,7 @@ export function ResultCard({
         >
           <View style={styles.card}>
             <View style={styles.header}>
-              <Typography role="heading" variant="heading" fontSize={23}>
+              <Typography role="heading" variant="heading">
                 {groupName}
               </Typography>
               <Typography variant="caption" tone="muted">

@@ -6,8 +6,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'column',
     alignItems: 'stretch',
     gap: spacing.sm,
-    paddingStart: spacing.md,
-    paddingEnd: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
   summary: {
     flexDirection: 'row',
@@ -18,5 +17,6 @@ export const styles = StyleSheet.create({
   description: { flex: 1 },
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   names: { flexShrink: 1 },
+  nameList: { paddingHorizontal: spacing.xs },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatDayAndTime, formatScore } from '@fivebar/shared-domain';
 import { useAppNavigation } from '@fivebar/shared-navigation';
 import { useActions, type ResultSummary } from '@fivebar/shared-store';
@@ -9,11 +9,14 @@ import {
   ScoreText,
   SwipeableRow,
   Typography,
+  useSubmitHandler,
 } from '@fivebar/shared-ui';
-import { getCounterIdentity, getScoreFontSize } from '../../resultEntries';
+import { getCounterIdentity } from '../../resultEntries';
 import { styles } from './ResultRow.styles';
 
-const MAX_HEADLINE_LENGTH = 32;
+const MAX_HEADLINE_LENGTH = 24;
+const MAX_LARGE_SCORE = 9999;
+const MIN_WINDOW_WIDTH_WITH_CHEVRON = 360;
 
 interface ResultRowProps {
   result: ResultSummary;
@@ -26,6 +29,12 @@ export const ResultRow = memo(function ResultRow({
 }: ResultRowProps) {
   const navigation = useAppNavigation();
   const { deleteResult } = useActions();
+  const hasChevron =
+    useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_CHEVRON;
+  const openResult = useSubmitHandler(() =>
+    navigation.navigate('ResultDetail', { resultId: id }),
+  );
+
   const winnerNames = winners.map(({ counterName }) => counterName).join(', ');
   const score = winners[0]?.score ?? 0;
   const date = formatDayAndTime(savedAt);
@@ -45,7 +54,7 @@ export const ResultRow = memo(function ResultRow({
           onPress: () => deleteResult(id),
         },
       ]}
-      onPress={() => navigation.navigate('ResultDetail', { resultId: id })}
+      onPress={openResult}
       hasSwipeHint={hasSwipeHint}
       style={styles.card}
     >
@@ -62,21 +71,21 @@ export const ResultRow = memo(function ResultRow({
             </Typography>
             <Icon name="crown" size={18} tone="muted" />
           </View>
-          <Typography variant="caption" tone="muted">
+          <Typography fontSize={14} tone="muted">
             {date}
           </Typography>
         </View>
         <View style={styles.trailing}>
           <ScoreText
             value={score}
-            fontSize={getScoreFontSize(score, 26)}
+            fontSize={Math.abs(score) > MAX_LARGE_SCORE ? 18 : 26}
             maxFontSizeMultiplier={1.3}
           />
-          <Icon name="chevron-right" tone="muted" />
+          {hasChevron && <Icon name="chevron-right" tone="muted" />}
         </View>
       </View>
       {hasNameList && (
-        <Typography variant="caption" weight="medium">
+        <Typography variant="caption" weight="medium" style={styles.nameList}>
           {winnerNames}
         </Typography>
       )}

@@ -4,7 +4,7 @@ import { radii, spacing, type Theme } from '@fivebar/shared-theme';
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: {
-      gap: spacing.md,
+      gap: spacing.sm,
       padding: spacing.lg,
       paddingBottom: spacing.md,
       borderRadius: radii.card,
@@ -24,8 +24,7 @@ export const createStyles = ({ colors }: Theme) =>
     statistics: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      justifyContent: 'space-between',
-      columnGap: spacing.md,
+      columnGap: spacing.sm,
     },
-    statistic: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+    statistic: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
   });

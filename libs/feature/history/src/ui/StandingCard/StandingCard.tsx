@@ -87,10 +87,10 @@ export const StandingCard = memo(function StandingCard({
       <View style={styles.statistics}>
         {statistics.map(({ label, value }) => (
           <View key={label} style={styles.statistic}>
-            <Typography variant="caption" tone="muted">
+            <ScoreText value={value} fontSize={18} />
+            <Typography fontSize={14} tone="muted">
               {label}
             </Typography>
-            <ScoreText value={value} variant="button" />
           </View>
         ))}
       </View>

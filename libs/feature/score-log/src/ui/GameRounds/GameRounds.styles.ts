@@ -6,6 +6,6 @@ export const styles = StyleSheet.create({
     flex: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
   },
 });

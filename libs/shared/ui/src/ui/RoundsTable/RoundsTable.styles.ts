@@ -12,14 +12,13 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.card,
       backgroundColor: colors.surface,
     },
-    labelColumn: { justifyContent: 'flex-end' },
+    cornerCell: { flex: 1 },
     labelViewport: { overflow: 'hidden' },
     labels: { position: 'absolute', top: 0 },
     horizontalContent: { flexGrow: 1, flexDirection: 'column' },
-    nameRow: { flexDirection: 'row' },
-    scoreRow: {
+    row: {
       flexDirection: 'row',
-      borderTopWidth: 1,
+      borderBottomWidth: 1,
       borderColor: colors.surfaceRaised,
     },
     totalRow: {

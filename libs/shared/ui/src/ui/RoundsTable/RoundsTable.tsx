@@ -84,11 +84,15 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
 
   return (
     <View style={styles.panel}>
-      <View style={styles.labelColumn}>
+      <View>
+        <View style={[styles.row, styles.cornerCell]} />
         <View style={[styles.labelViewport, { height: bodyHeight }]}>
-          <Animated.View style={[styles.labels, rowPadding, labelsTransform]}>
+          <Animated.View
+            testID="round-labels"
+            style={[styles.labels, rowPadding, labelsTransform]}
+          >
             {rowRange.renderedItems.map((row) => (
-              <View key={row} style={[styles.scoreRow, rowSize]}>
+              <View key={row} style={[styles.row, rowSize]}>
                 <LabelCell row={row} width={labelWidth} />
               </View>
             ))}
@@ -101,6 +105,7 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
 
       <ScrollView
         horizontal
+        persistentScrollbar
         testID="rounds-columns"
         bounces={false}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
@@ -109,7 +114,7 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
         }
         contentContainerStyle={styles.horizontalContent}
       >
-        <View style={[styles.nameRow, columnPadding]}>
+        <View style={[styles.row, columnPadding]}>
           {columnRange.renderedItems.map((column) => (
             <NameCell key={column.id} column={column} width={columnWidth} />
           ))}
@@ -117,6 +122,7 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
         <Animated.ScrollView
           ref={bodyRef}
           testID="rounds-rows"
+          tabIndex={0}
           bounces={false}
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           onScroll={({ nativeEvent }) =>
@@ -129,7 +135,7 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
           contentContainerStyle={rowPadding}
         >
           {rowRange.renderedItems.map((row) => (
-            <View key={row} style={[styles.scoreRow, rowSize, columnPadding]}>
+            <View key={row} style={[styles.row, rowSize, columnPadding]}>
               {columnRange.renderedItems.map((column) => (
                 <ScoreCell
                   key={column.id}

@@ -17,13 +17,13 @@ export function StaticRoundsTable({
 
   return (
     <View>
-      <View style={[styles.nameRow, { paddingStart: labelWidth }]}>
+      <View style={[styles.row, { paddingStart: labelWidth }]}>
         {columns.map((column) => (
           <NameCell key={column.id} column={column} width={columnWidth} />
         ))}
       </View>
       {rows.map((row) => (
-        <View key={row} style={[styles.scoreRow, rowSize]}>
+        <View key={row} style={[styles.row, rowSize]}>
           <LabelCell row={row} width={labelWidth} />
           {columns.map((column) => (
             <ScoreCell

@@ -12,9 +12,9 @@ export interface RoundsColumn extends CounterIdentity {
 /** A 1-based round, or the row of initial scores. */
 export type RoundsRow = number | 'start';
 
-const MIN_COLUMN_WIDTH = 56;
+const MIN_COLUMN_WIDTH = 52;
 const MAX_NAME_WIDTH = 96;
-const NAME_CHARACTER_WIDTH = 8;
+const NAME_CHARACTER_WIDTH = 9;
 const SCORE_CHARACTER_WIDTH = 13;
 const CELL_PADDING = 8;
 

@@ -1,0 +1,199 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  addSampleGroup,
+  getAccessibleNames,
+  launchOnBoard,
+  launchWithData,
+  pressButton,
+  saveResult,
+  selectSegment,
+  setScores,
+} from '@fivebar/test/support';
+
+const RESULT_NAME = / (won|tied) with /;
+
+async function openHistory(results, group = {}, settings = {}) {
+  const services = await launchOnBoard(
+    { counters: ['Ana', 'Ben'], results, ...group },
+    settings,
+  );
+  pressButton('History');
+  return services;
+}
+
+/** Saves Ana's wins with scores 1, 2, 3 and so on, one at each of the dates. */
+function launchWithWinsOn(dates) {
+  return launchWithData((store) => {
+    addSampleGroup(store, { counters: ['Ana', 'Ben'] });
+    dates.forEach((date, index) => {
+      jest.setSystemTime(date);
+      setScores(store, [index + 1, 0]);
+      saveResult(store);
+    });
+  });
+}
+
+function createDailyDates(dayCount) {
+  return Array.from(
+    { length: dayCount },
+    (_, index) => new Date(2026, 0, index + 1),
+  );
+}
+
+function deleteResultRow(name) {
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Delete' },
+  });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+describe('Results', () => {
+  test('shows the empty state without results', async () => {
+    await openHistory([]);
+    expect(screen.getByText('No saved results yet.')).toBeOnTheScreen();
+  });
+
+  test('returns to the board from the empty state', async () => {
+    await openHistory([]);
+    pressButton('Back to the board');
+    expect(
+      screen.getByRole('button', { name: 'Add 1 to Ana' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('lists the winner and date of each result, newest first', async () => {
+    await launchWithWinsOn([
+      new Date(2027, 0, 3, 20, 15),
+      new Date(2027, 0, 10, 21, 42),
+    ]);
+    pressButton('History');
+    expect(getAccessibleNames('button', { name: RESULT_NAME })).toEqual([
+      expect.stringMatching(/^Ana won with 2, Sun, Jan 10 · 9:42\sPM$/),
+      expect.stringMatching(/^Ana won with 1, Sun, Jan 3 · 8:15\sPM$/),
+    ]);
+  });
+
+  test('shows one heading for each local month', async () => {
+    await launchWithWinsOn([
+      new Date(2026, 0, 5),
+      new Date(2026, 11, 31, 23, 30),
+      new Date(2027, 0, 3),
+      new Date(2027, 0, 10),
+    ]);
+    pressButton('History');
+    const headings = screen.getAllByRole('heading', { name: /\d{4}$/ });
+    expect(headings.map(({ props }) => props.children)).toEqual([
+      'January 2027',
+      'December 2026',
+      'January 2026',
+    ]);
+  });
+
+  test('names both winners of a tie', async () => {
+    await openHistory([[5, 5]]);
+    expect(screen.getByText('Ana, Ben')).toBeOnTheScreen();
+  });
+
+  test('names all 30 winners of a tie', async () => {
+    const names = Array.from({ length: 30 }, (_, index) => `Team ${index + 1}`);
+    await openHistory([[]], { counters: names });
+    expect(screen.getByText(names.join(', '))).toBeOnTheScreen();
+  });
+
+  test.each([true, false])('follows showEmoji=%s', async (showEmoji) => {
+    await openHistory(
+      [[7]],
+      { counters: [{ name: 'Ana', emoji: '🦊' }] },
+      { showEmoji },
+    );
+    const row = screen.getByRole('button', { name: RESULT_NAME });
+    expect(
+      within(row).queryAllByText('🦊', { includeHiddenElements: true }),
+    ).toHaveLength(showEmoji ? 1 : 0);
+  });
+
+  test('deletes a result through its accessibility action', async () => {
+    await openHistory([
+      [7, 4],
+      [2, 9],
+    ]);
+    deleteResultRow(/^Ana won/);
+    expect(getAccessibleNames('button', { name: RESULT_NAME })).toEqual([
+      expect.stringMatching(/^Ben won with 9/),
+    ]);
+  });
+
+  test('restores a deleted result with Undo', async () => {
+    await openHistory([[7, 4]]);
+    deleteResultRow(/^Ana won/);
+    pressButton('Undo');
+    expect(
+      screen.getByRole('button', { name: /^Ana won with 7/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('loads only the first page on opening', async () => {
+    await launchWithWinsOn(createDailyDates(45));
+    pressButton('History');
+    expect(screen.getByTestId('result-list').props.data).toHaveLength(30);
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    await launchWithWinsOn(createDailyDates(45));
+    pressButton('History');
+    fireEvent(screen.getByTestId('result-list'), 'endReached');
+    expect(screen.getByTestId('result-list').props.data).toHaveLength(45);
+  });
+});
+
+describe('Standings', () => {
+  const RESULTS = [
+    [10, 20],
+    [30, 5],
+    [5, 6],
+  ];
+
+  test('shows wins, games, average and best score, most wins first', async () => {
+    await openHistory(RESULTS);
+    selectSegment('Standings');
+    expect(getAccessibleNames('group')).toEqual([
+      'Ben, 2 wins in 3 games, average 10.3, best 20',
+      'Ana, 1 win in 3 games, average 15, best 30',
+    ]);
+  });
+
+  test('shows the lowest score as best when the lowest score wins', async () => {
+    await openHistory(RESULTS, { winnerRule: 'lowest' });
+    selectSegment('Standings');
+    expect(getAccessibleNames('group')[0]).toBe(
+      'Ana, 2 wins in 3 games, average 15, best 5',
+    );
+  });
+
+  test('is queried only when shown', async () => {
+    const { database } = await launchOnBoard({
+      counters: ['Ana', 'Ben'],
+      results: RESULTS,
+    });
+    const statements = database.recordStatements();
+    const countStandingsQueries = () =>
+      statements.filter(({ sql }) => sql.includes('winCount')).length;
+    pressButton('History');
+    expect(countStandingsQueries()).toBe(0);
+    selectSegment('Standings');
+    expect(countStandingsQueries()).toBe(1);
+  });
+
+  test('shows the empty state without results', async () => {
+    await openHistory([]);
+    selectSegment('Standings');
+    expect(screen.getByText('No standings yet')).toBeOnTheScreen();
+  });
+});
