@@ -6,7 +6,9 @@ async function getCenterY(locator) {
 }
 
 function getCell(page, name, round) {
-  return page.getByRole('button', { name: `${name}, round ${round}:` });
+  return page.getByRole('button', {
+    name: new RegExp(`^${name}, round ${round}:`),
+  });
 }
 
 test.beforeEach(async ({ page }) => {

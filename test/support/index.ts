@@ -3,4 +3,5 @@ export * from './counterEditorSteps';
 export * from './groupList';
 export * from './keypadSteps';
 export * from './renderFivebar';
+export * from './screenQueries';
 export * from './testStore';

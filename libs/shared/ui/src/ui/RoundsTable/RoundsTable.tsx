@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import {
   ScrollView,
   useWindowDimensions,
@@ -6,10 +6,11 @@ import {
   type NativeScrollEvent,
 } from 'react-native';
 import Animated, {
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useThemedStyles } from '@fivebar/shared-theme';
 import { isRightToLeft } from '../../layoutDirection';
 import {
@@ -58,12 +59,17 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
   );
   const columnRange = useRenderRange(columns, columnWidth, windowSize.width);
 
-  const bodyRef = useAnimatedRef<Animated.ScrollView>();
-  const bodyOffset = useScrollOffset(bodyRef);
+  const bodyOffset = useSharedValue(0);
+  const setRowOffset = rowRange.setScrollOffset;
+  const handleBodyScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    bodyOffset.set(contentOffset.y);
+    scheduleOnRN(setRowOffset, contentOffset.y);
+  });
   const labelsTransform = useAnimatedStyle(() => ({
     transform: [{ translateY: -bodyOffset.get() }],
   }));
 
+  const bodyRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolledRowCount = useRef(0);
   function scrollToNewRound() {
     if (rows.length > scrolledRowCount.current) {
@@ -125,9 +131,7 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
           tabIndex={0}
           bounces={false}
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-          onScroll={({ nativeEvent }) =>
-            rowRange.setScrollOffset(nativeEvent.contentOffset.y)
-          }
+          onScroll={handleBodyScroll}
           onLayout={({ nativeEvent }) =>
             setBodyHeight(nativeEvent.layout.height)
           }

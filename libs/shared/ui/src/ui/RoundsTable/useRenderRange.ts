@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 const OVERSCAN_ITEM_COUNT = 4;
 
@@ -23,12 +23,16 @@ export function useRenderRange<Item>(
   );
   const renderedItems = items.slice(startIndex, startIndex + rangeLength);
 
+  const setScrollOffset = useCallback(
+    (offset: number) => setFirstVisibleIndex(Math.floor(offset / itemSize)),
+    [itemSize],
+  );
+
   return {
     renderedItems,
     leadingPadding: startIndex * itemSize,
     trailingPadding:
       (items.length - startIndex - renderedItems.length) * itemSize,
-    setScrollOffset: (offset: number) =>
-      setFirstVisibleIndex(Math.floor(offset / itemSize)),
+    setScrollOffset,
   };
 }
