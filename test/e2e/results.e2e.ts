@@ -31,7 +31,9 @@ test('a swipe reveals Delete, which removes the result', async ({
 }) => {
   await openHistory(page, 'demo');
   const row = page.getByRole('button', { name: /^Dev won with 540/ });
-  await touch.swipe(row, { deltaX: -150 });
+  const { y, height } = await row.boundingBox();
+  // A drag ends at rest. After a fling, Chromium discards the next tap.
+  await touch.drag(row, { x: 40, y: y + height / 2 });
   await touch.tap(page.getByRole('button', { name: 'Delete', exact: true }));
   await expect(row).toBeHidden();
   await expect(page.getByRole('button', { name: RESULT_NAME })).toHaveCount(4);

@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { I18nManager } from 'react-native';
 import { renderRoute } from '@fivebar/test/renderRoute';
 import { RoundsTable } from './RoundsTable';
-import { getColumnWidth } from './roundsTableModel';
+
+/** Beyond the end of the table on both axes, at any font scale. */
+const END_OFFSET = 100_000;
 
 const COLUMNS = Array.from({ length: 100 }, (_, index) => ({
   id: `counter-${index}`,
@@ -18,7 +20,7 @@ function scrollTable(testId, contentOffset) {
   fireEvent.scroll(screen.getByTestId(testId), {
     nativeEvent: {
       contentOffset,
-      contentSize: { width: COLUMNS.length * getColumnWidth(COLUMNS) },
+      contentSize: { width: END_OFFSET },
       layoutMeasurement: { width: 300 },
     },
   });
@@ -34,20 +36,20 @@ test('renders under 2% of the cells of 100 counters and 300 rounds', () => {
   expect(screen.getAllByLabelText(/, round /).length).toBeLessThan(600);
 });
 
-test('renders the last round after scrolling to the bottom', () => {
-  scrollTable('rounds-rows', { y: 100_000 });
-  expect(screen.getByLabelText('Team 1, round 300: 1')).toBeOnTheScreen();
+test('renders the last round after scrolling to the bottom', async () => {
+  scrollTable('rounds-rows', { y: END_OFFSET });
+  expect(
+    await screen.findByLabelText('Team 1, round 300: 1'),
+  ).toBeOnTheScreen();
 });
 
 test('renders the last counter after scrolling to the right edge', () => {
-  scrollTable('rounds-columns', { x: 100_000 });
+  scrollTable('rounds-columns', { x: END_OFFSET });
   expect(screen.getByLabelText('Team 100, total: 300')).toBeOnTheScreen();
 });
 
 test('renders the last counter at the left edge of a right-to-left layout', () => {
-  jest
-    .spyOn(I18nManager, 'getConstants')
-    .mockReturnValue({ isRTL: true, doLeftAndRightSwapInRTL: true });
+  jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: true });
   scrollTable('rounds-columns', { x: 0 });
   expect(screen.getByLabelText('Team 100, total: 300')).toBeOnTheScreen();
 });

@@ -136,21 +136,22 @@ export function RoundsTable({ columns, onPressCell }: RoundsTableProps) {
             setBodyHeight(nativeEvent.layout.height)
           }
           onContentSizeChange={scrollToNewRound}
-          contentContainerStyle={rowPadding}
         >
-          {rowRange.renderedItems.map((row) => (
-            <View key={row} style={[styles.row, rowSize, columnPadding]}>
-              {columnRange.renderedItems.map((column) => (
-                <ScoreCell
-                  key={column.id}
-                  column={column}
-                  row={row}
-                  width={columnWidth}
-                  onPress={onPressCell}
-                />
-              ))}
-            </View>
-          ))}
+          <View style={rowPadding}>
+            {rowRange.renderedItems.map((row) => (
+              <View key={row} style={[styles.row, rowSize, columnPadding]}>
+                {columnRange.renderedItems.map((column) => (
+                  <ScoreCell
+                    key={column.id}
+                    column={column}
+                    row={row}
+                    width={columnWidth}
+                    onPress={onPressCell}
+                  />
+                ))}
+              </View>
+            ))}
+          </View>
         </Animated.ScrollView>
         <View style={[styles.totalRow, rowSize, columnPadding]}>
           {columnRange.renderedItems.map((column) => (
