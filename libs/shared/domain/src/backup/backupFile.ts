@@ -45,7 +45,9 @@ export function serializeBackup(
 function classifyNonJson(text: string): BackupProblem {
   if (text === '') return { kind: 'empty' };
   if (text.startsWith(CSV_COLUMNS.join(','))) return { kind: 'csvExport' };
-  return { kind: text.startsWith('{') ? 'truncated' : 'notJson' };
+  const resemblesBackup =
+    text.startsWith('{') || text.includes(`"${BACKUP_FORMAT}"`);
+  return { kind: resemblesBackup ? 'truncated' : 'notJson' };
 }
 
 function validateBackup(json: unknown): ParsedBackup {

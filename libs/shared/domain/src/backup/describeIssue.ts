@@ -2,17 +2,21 @@ import * as v from 'valibot';
 import type { BackupDefect } from './backupConsistency';
 import { groupNameSchema } from './backupFormat';
 
+// A key of the form parent.field takes precedence over the bare field name.
 const LABELS_BY_FIELD_NAME = new Map(
   Object.entries({
     version: 'the version number',
     settings: 'a setting',
     quickValues: 'a quick value',
     customPalette: 'a Custom palette color',
-    groups: "a group's setup",
+    groups: 'a group',
     counters: 'the list of counters',
     scoreChanges: 'a line of the score log',
     results: 'a saved result',
-    name: 'a name',
+    sortMode: 'the sort order',
+    winnerRule: 'the winner rule',
+    name: "a group's name",
+    'counters.name': "a counter's name",
     counterName: "a saved result's name",
     colorHex: 'a color',
     emoji: 'an emoji',
@@ -41,8 +45,14 @@ function describeFault({ type, input }: v.BaseIssue<unknown>): string {
 /** Names the innermost labeled field of the issue's path, and the group that holds it. */
 export function describeIssue(issue: v.BaseIssue<unknown>): BackupDefect {
   const path = issue.path ?? [];
-  const labels = path.flatMap(
-    ({ key }) => LABELS_BY_FIELD_NAME.get(String(key)) ?? [],
+  const fieldNames = path.flatMap(({ key }) =>
+    typeof key === 'string' ? key : [],
+  );
+  const labels = fieldNames.flatMap(
+    (name, index) =>
+      LABELS_BY_FIELD_NAME.get(`${fieldNames[index - 1]}.${name}`) ??
+      LABELS_BY_FIELD_NAME.get(name) ??
+      [],
   );
   const group = path[1]?.value;
   return {

@@ -49,7 +49,7 @@ export function RestoreStepList({ steps, outcome }: RestoreStepListProps) {
               label={name}
               detail={`${formatCount(counters.length, 'counter')} · ${formatCount(results.length, 'result')}`}
               tone={outcome === 'skipped' ? 'muted' : 'default'}
-              trailing={<AvatarStack counters={counters} size={28} />}
+              trailing={<AvatarStack counters={counters} maxVisibleCount={2} />}
             />
           ))}
         {unlistedCount > 0 && (
@@ -61,7 +61,7 @@ export function RestoreStepList({ steps, outcome }: RestoreStepListProps) {
       </Panel>
       {outcome === 'copied' && (
         <Typography variant="caption" tone="muted" style={styles.footnote}>
-          The version on this device is different, so you keep both.
+          The version here differs, so you keep both.
         </Typography>
       )}
     </View>
