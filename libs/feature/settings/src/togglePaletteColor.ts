@@ -13,12 +13,12 @@ export function togglePaletteColor(
 ): Validation<string[]> {
   if (palette.includes(colorHex)) {
     return palette.length === 1
-      ? refuseValue('Keep at least one color. Add another first.')
+      ? refuseValue('Keep at least one color.')
       : acceptValue(palette.filter((color) => color !== colorHex));
   }
   return palette.length >= MAX_CUSTOM_COLOR_COUNT
     ? refuseValue(
-        `You can have up to ${formatCount(MAX_CUSTOM_COLOR_COUNT, 'color')}. Remove one first.`,
+        `Use up to ${formatCount(MAX_CUSTOM_COLOR_COUNT, 'color')}. Remove one first.`,
       )
     : acceptValue([...palette, colorHex]);
 }

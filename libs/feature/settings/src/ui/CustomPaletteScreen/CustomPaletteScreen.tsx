@@ -3,11 +3,13 @@ import {
   formatScore,
   MAX_CUSTOM_COLOR_COUNT,
 } from '@fivebar/shared-domain';
+import { useActions, useAppState } from '@fivebar/shared-store';
 import {
   ColorSwatchGrid,
   FieldError,
   layoutStyles,
   Panel,
+  PillButton,
   ScreenContainer,
   ScreenHeader,
   Typography,
@@ -19,6 +21,10 @@ import { styles } from './CustomPaletteScreen.styles';
 
 export function CustomPaletteScreen() {
   const { colors, colorOptions, error, toggleColor } = useCustomPalette();
+  const { updateSettings } = useActions();
+  const isActive = useAppState(
+    ({ settings }) => settings.activePalette === 'custom',
+  );
 
   const footer = (
     <View>
@@ -34,7 +40,19 @@ export function CustomPaletteScreen() {
 
   return (
     <ScreenContainer footer={footer} footerVariant="panel">
-      <ScreenHeader title="Custom palette" navigationButton="back" />
+      <ScreenHeader
+        title="Custom palette"
+        navigationButton="back"
+        actions={
+          <PillButton
+            variant="text"
+            label={isActive ? 'In use' : 'Use this palette'}
+            icon={isActive ? 'check' : undefined}
+            isDisabled={isActive}
+            onPress={() => updateSettings({ activePalette: 'custom' })}
+          />
+        }
+      />
       <ScrollView contentContainerStyle={layoutStyles.screenContent}>
         <Typography variant="caption" tone="muted" style={styles.helpText}>
           Tap a color to add or remove it. Counters you already have keep their

@@ -19,13 +19,11 @@ export function DataPanel() {
     <Panel>
       <ListRow
         label="Export all groups as CSV"
-        detail="Current scores, for a spreadsheet"
         icon="file-delimited-outline"
         onPress={() => void actions.exportAllGroupsCsv()}
       />
       <ListRow
         label="Back up"
-        detail="Groups, history and settings"
         icon="tray-arrow-up"
         trailing={
           backupTask.isRunning && (
@@ -39,7 +37,6 @@ export function DataPanel() {
       />
       <ListRow
         label="Restore a backup"
-        detail="Never overwrites your groups"
         icon="backup-restore"
         trailing={
           isPickingBackup && (

@@ -95,8 +95,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <SectionLabel>Your data</SectionLabel>
           <DataPanel />
           <Typography variant="caption" tone="muted" style={styles.footnote}>
-            Your scores are stored only on this device. Keep a backup somewhere
-            safe.
+            A backup is one file with your groups, history and settings.
+            Restoring it never overwrites a group.
           </Typography>
         </View>
       </ScrollView>
