@@ -17,6 +17,14 @@ export function editBackupFixture(editBackup) {
   return JSON.stringify(backup);
 }
 
+/** Returns the text of the backup fixture with value at the path of keys. undefined removes a field. */
+export function replaceFixtureValue(keys, value) {
+  return editBackupFixture((backup) => {
+    const parent = keys.slice(0, -1).reduce((json, key) => json[key], backup);
+    parent[keys.at(-1)] = value;
+  });
+}
+
 export async function createBackupText({ actions, services }) {
   await actions.shareBackup();
   return services.fileSharing.sharedFiles.at(-1).content;
@@ -28,7 +36,11 @@ export function pickBackupText({ actions, services }, fileText) {
 }
 
 /** Picks and restores fileText. Resolves with whether the restore committed. */
-export async function restoreBackupText(store, fileText, includesPreferences = true) {
+export async function restoreBackupText(
+  store,
+  fileText,
+  includesPreferences = true,
+) {
   await pickBackupText(store, fileText);
   return store.actions.restoreBackup({ includesPreferences });
 }
