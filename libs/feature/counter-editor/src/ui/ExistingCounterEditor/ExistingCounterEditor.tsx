@@ -1,5 +1,6 @@
 import { formatScore } from '@fivebar/shared-domain';
 import {
+  requireCounter,
   useActions,
   useAppState,
   useBoard,
@@ -24,7 +25,7 @@ export function ExistingCounterEditor({ counter }: { counter: BoardCounter }) {
   const closeRoute = useCloseRoute();
   const form = useCounterForm({ name, emoji, colorHex });
   const initialScore = useBoard(({ group }) => group.initialScore);
-  const score = useBoard(({ scores }) => scores.get(id) ?? initialScore);
+  const score = useBoard((board) => requireCounter(board, id).score);
   const confirmResets = useAppState(({ settings }) => settings.confirmResets);
   const [isResetDialogOpen, setIsResetDialogOpen] = useState(false);
 

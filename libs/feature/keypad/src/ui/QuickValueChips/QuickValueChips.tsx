@@ -57,7 +57,12 @@ export function QuickValueChips({
         ))}
       </ScrollView>
       {isCompact || quickValues.length > MAX_CHIP_COUNT_BESIDE_LABEL ? (
-        <IconButton {...editButton} icon="pencil-outline" iconSize={22} />
+        <IconButton
+          {...editButton}
+          icon="pencil-outline"
+          iconSize={22}
+          style={styles.editIconButton}
+        />
       ) : (
         <PillButton {...editButton} variant="text" style={styles.editButton} />
       )}

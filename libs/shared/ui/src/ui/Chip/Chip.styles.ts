@@ -14,7 +14,7 @@ export const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       gap: 6,
       minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: 14,
       borderRadius: radii.pill,
       backgroundColor: colors.surfaceRaised,
     },
