@@ -35,6 +35,8 @@ export function planRestore(
   const storedRecordIds = new Set(storedGroups.flatMap(getRecordIds));
 
   function getOutcome(group: BackupGroup): RestoreOutcome {
+    // Spares a fresh install from serializing the whole backup.
+    if (storedGroups.length === 0) return 'added';
     if (storedContentKeys.has(getContentKey(group))) return 'skipped';
     return storedGroupIds.has(group.id) ? 'copied' : 'added';
   }
