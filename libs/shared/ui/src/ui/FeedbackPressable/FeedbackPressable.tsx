@@ -20,6 +20,8 @@ export function FeedbackPressable({
   style,
   ...pressableProps
 }: FeedbackPressableProps) {
+  // A busy control ignores presses, but its activity indicator must stay legible.
+  const isDimmed = isDisabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
@@ -28,7 +30,7 @@ export function FeedbackPressable({
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDimmed && styles.disabled,
       ]}
     />
   );
