@@ -1,7 +1,7 @@
 import { DEFAULT_GROUP_DRAFT } from '@fivebar/shared-domain';
 import { getLeaderText } from './leaderText';
 
-const NAMES = ['Ana', 'Ben', 'Chloé', 'Dev'];
+const NAMES = ['Ana', 'Ben', 'Chloé', 'Maximiliana Wolfeschlegelstein'];
 
 function getLeaderSentence(scores, draft = {}) {
   const counters = scores.map((score, position) => ({
@@ -9,12 +9,11 @@ function getLeaderSentence(scores, draft = {}) {
     score,
     position,
   }));
-  const { subject, predicate } = getLeaderText({
+  return getLeaderText({
     ...DEFAULT_GROUP_DRAFT,
     ...draft,
     counters,
   });
-  return `${subject} ${predicate}`;
 }
 
 describe('getLeaderText', () => {
@@ -25,6 +24,7 @@ describe('getLeaderText', () => {
     [[-3, -9], 'Ana leads with −3'],
     [[20, 20], 'Tied at 20'],
     [[42, 1, 42], 'Ana and Chloé lead with 42'],
+    [[5, 1, 1, 5], '2-way tie at 5'],
     [[5, 5, 5, 1], '3-way tie at 5'],
   ])('describes scores %j as "%s"', (scores, expectedSentence) => {
     expect(getLeaderSentence(scores)).toBe(expectedSentence);

@@ -1,43 +1,29 @@
 import {
   formatScore,
+  getNameLength,
   getWinningDirection,
+  MAX_COUNTER_NAME_LENGTH,
   rankCounters,
 } from '@fivebar/shared-domain';
 import type { GroupSummary } from '@fivebar/shared-store';
 import { formatInlineScore } from './scoreFormat';
 
-const MAX_NAMED_LEADER_COUNT = 2;
-
-/** Two parts of one sentence, so that a long subject can be truncated without hiding the score. */
-export interface LeaderText {
-  subject: string;
-  predicate: string;
-}
-
-export function getLeaderText(group: GroupSummary): LeaderText {
+export function getLeaderText(group: GroupSummary): string {
   const leaders = rankCounters(
     group.counters,
     getWinningDirection(group),
   ).filter(({ rank }) => rank === 1);
-  const [firstLeader] = leaders;
-  if (!firstLeader) return { subject: 'Nobody', predicate: 'here yet' };
+  const [firstLeader, secondLeader] = leaders;
+  if (!firstLeader) return 'Nobody here yet';
 
   const score = formatInlineScore(firstLeader.score);
-  if (leaders.length === 1) {
-    const verb = group.counters.length === 1 ? 'is at' : 'leads with';
-    return { subject: firstLeader.name, predicate: `${verb} ${score}` };
-  }
-  if (leaders.length === group.counters.length) {
-    return { subject: 'Tied', predicate: `at ${score}` };
-  }
-  if (leaders.length > MAX_NAMED_LEADER_COUNT) {
-    return {
-      subject: `${formatScore(leaders.length)}-way tie`,
-      predicate: `at ${score}`,
-    };
-  }
-  return {
-    subject: leaders.map(({ name }) => name).join(' and '),
-    predicate: `lead with ${score}`,
-  };
+  if (group.counters.length === 1) return `${firstLeader.name} is at ${score}`;
+  if (!secondLeader) return `${firstLeader.name} leads with ${score}`;
+  if (leaders.length === group.counters.length) return `Tied at ${score}`;
+
+  // A pair is named only if it is no longer than a single name can be.
+  const names = `${firstLeader.name} and ${secondLeader.name}`;
+  return leaders.length === 2 && getNameLength(names) <= MAX_COUNTER_NAME_LENGTH
+    ? `${names} lead with ${score}`
+    : `${formatScore(leaders.length)}-way tie at ${score}`;
 }

@@ -11,12 +11,11 @@ import {
 export function useGroupForm(
   initialDraft: GroupDraft,
   onSubmit: (draft: GroupDraft) => void,
-  onInvalidName: () => void,
+  onInvalid: (errors: GroupFormErrors) => void,
 ) {
   const [initialValues] = useState(() => createFormValues(initialDraft));
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isScoringConfigExpanded, setIsScoringConfigExpanded] = useState(false);
   const { draft, errors } = validateGroupForm(values);
   const visibleErrors: GroupFormErrors = isSubmitted ? errors : {};
 
@@ -26,19 +25,14 @@ export function useGroupForm(
 
   function submitForm(): void {
     setIsSubmitted(true);
-    if (errors.initialScore || errors.targetScore) {
-      setIsScoringConfigExpanded(true);
-    }
-    if (errors.name) onInvalidName();
     if (draft) onSubmit(draft);
+    else onInvalid(errors);
   }
 
   return {
     values,
     errors: visibleErrors,
     hasUnsavedChanges: JSON.stringify(values) !== JSON.stringify(initialValues),
-    isScoringConfigExpanded,
-    setIsScoringConfigExpanded,
     updateValues,
     submitForm,
   };

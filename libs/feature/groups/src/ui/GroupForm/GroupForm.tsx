@@ -16,9 +16,11 @@ import {
   type SegmentOption,
   type TextFieldRef,
 } from '@fivebar/shared-ui';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import type { GroupFormErrors } from '../../groupForm';
 import { useGroupForm } from '../../hooks/useGroupForm';
+import { useSectionScroll } from '../../hooks/useSectionScroll';
 import {
   getScoringConfigSummary,
   type GameInProgress,
@@ -48,20 +50,39 @@ export function GroupForm({
   onSubmit,
 }: GroupFormProps) {
   const nameFieldRef = useRef<TextFieldRef>(null);
-  const form = useGroupForm(initialDraft, onSubmit, () =>
-    nameFieldRef.current?.focus(),
-  );
-  const { values, errors, updateValues, isScoringConfigExpanded } = form;
+  const [isScoringConfigExpanded, setIsScoringConfigExpanded] = useState(false);
+  const [isScoreFocused, setIsScoreFocused] = useState(false);
+  const { scrollViewRef, measureSection, scrollToSection } =
+    useSectionScroll(isScoreFocused);
+  const form = useGroupForm(initialDraft, onSubmit, revealErrors);
+  const { values, errors, updateValues } = form;
   const submitForm = useSubmitHandler(form.submitForm);
+
+  function revealErrors({
+    name,
+    initialScore,
+    targetScore,
+  }: GroupFormErrors): void {
+    if (initialScore || targetScore) setIsScoringConfigExpanded(true);
+    if (name) {
+      nameFieldRef.current?.focus();
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    } else {
+      scrollToSection();
+    }
+  }
 
   function toggleScoringConfig(): void {
     Keyboard.dismiss();
-    form.setIsScoringConfigExpanded(!isScoringConfigExpanded);
+    setIsScoreFocused(false);
+    if (!isScoringConfigExpanded) scrollToSection();
+    setIsScoringConfigExpanded(!isScoringConfigExpanded);
   }
 
   return (
     <SheetContainer
       title={title}
+      bodyRef={scrollViewRef}
       hasUnsavedChanges={form.hasUnsavedChanges}
       footer={<PillButton label="Save" onPress={submitForm} />}
     >
@@ -88,9 +109,8 @@ export function GroupForm({
           onChange={(sortMode) => updateValues({ sortMode })}
         />
       </View>
-      <Panel placement="surface">
+      <Panel placement="surface" onLayout={measureSection}>
         <ListRow
-          icon="trophy-outline"
           label="Game rules"
           detail={getScoringConfigSummary(values)}
           isExpanded={isScoringConfigExpanded}
@@ -108,6 +128,7 @@ export function GroupForm({
             errors={errors}
             game={game}
             onChange={updateValues}
+            onScoreFocusChange={setIsScoreFocused}
           />
         )}
       </Panel>

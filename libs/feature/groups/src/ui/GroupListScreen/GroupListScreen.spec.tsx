@@ -205,7 +205,9 @@ describe('below the board', () => {
 
     act(() => listScreen.props.onWillAppear());
 
-    expect(screen.getByText('leads with 10', INCLUDE_HIDDEN)).toBeOnTheScreen();
+    expect(
+      screen.getByText('Ben leads with 10', INCLUDE_HIDDEN),
+    ).toBeOnTheScreen();
   });
 });
 

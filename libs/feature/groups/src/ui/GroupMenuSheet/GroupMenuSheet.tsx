@@ -38,7 +38,7 @@ export function GroupMenuSheet({
         <ListRow
           icon="content-copy"
           label="Duplicate group"
-          detail="Same counters and rules, fresh scores"
+          detail="Same counters and rules"
           onPress={openDuplicate}
         />
         <ListRow

@@ -8,9 +8,13 @@ import {
   useSubmitHandler,
 } from '@fivebar/shared-ui';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getLeaderText } from '../../leaderText';
 import { styles } from './GroupRow.styles';
+
+/** The window width, at font scale 1, that fits the avatars beside three lines of text. */
+const MIN_WIDE_LAYOUT_WIDTH = 375;
+const NARROW_AVATAR_SIZE = 28;
 
 interface GroupRowProps {
   group: GroupSummary;
@@ -28,7 +32,9 @@ export const GroupRow = memo(function GroupRow({
   const navigation = useAppNavigation();
   const { openGroup } = useActions();
   const { id: groupId, name, counters } = group;
-  const { subject, predicate } = getLeaderText(group);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDE_LAYOUT_WIDTH;
+  const leaderText = getLeaderText(group);
   const countText = formatCount(counters.length, 'counter');
 
   const openBoard = useSubmitHandler(() => {
@@ -38,7 +44,7 @@ export const GroupRow = memo(function GroupRow({
   return (
     <View style={styles.row}>
       <SwipeableRow
-        label={`${name}, ${subject} ${predicate}, ${countText}, updated ${updatedText}`}
+        label={`${name}, ${leaderText}, ${countText}, updated ${updatedText}`}
         hasSwipeHint={hasSwipeHint}
         onPress={openBoard}
         onLongPress={() => navigation.navigate('GroupMenu', { groupId })}
@@ -57,26 +63,20 @@ export const GroupRow = memo(function GroupRow({
         ]}
       >
         <View style={styles.text}>
-          <Typography variant="heading" numberOfLines={2}>
-            {name}
-          </Typography>
-          <View style={styles.leaderLine}>
-            <Typography
-              variant="label"
-              numberOfLines={1}
-              style={styles.subject}
-            >
-              {subject}
+          <View style={styles.titleLine}>
+            <Typography variant="heading" numberOfLines={3} style={styles.name}>
+              {name}
             </Typography>
-            <Typography variant="label" style={styles.predicate}>
-              {predicate}
-            </Typography>
+            {isNarrow && (
+              <AvatarStack counters={counters} size={NARROW_AVATAR_SIZE} />
+            )}
           </View>
+          <Typography variant="label">{leaderText}</Typography>
           <Typography variant="caption" tone="muted">
             {`${countText} · ${updatedText}`}
           </Typography>
         </View>
-        <AvatarStack counters={counters} />
+        {!isNarrow && <AvatarStack counters={counters} />}
       </SwipeableRow>
     </View>
   );

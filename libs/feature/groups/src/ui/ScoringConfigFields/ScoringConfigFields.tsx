@@ -38,6 +38,7 @@ interface ScoringConfigFieldsProps {
   errors: GroupFormErrors;
   game: GameInProgress | null;
   onChange: (changes: Partial<GroupFormValues>) => void;
+  onScoreFocusChange: (isFocused: boolean) => void;
 }
 
 export function ScoringConfigFields({
@@ -45,8 +46,14 @@ export function ScoringConfigFields({
   errors,
   game,
   onChange,
+  onScoreFocusChange,
 }: ScoringConfigFieldsProps) {
   const scoreError = errors.initialScore ?? errors.targetScore;
+  const scoreFieldProps = {
+    ...SCORE_FIELD_PROPS,
+    onFocus: () => onScoreFocusChange(true),
+    onBlur: () => onScoreFocusChange(false),
+  };
 
   return (
     <View>
@@ -54,7 +61,7 @@ export function ScoringConfigFields({
         <View>
           <View style={styles.scoreRow}>
             <TextField
-              {...SCORE_FIELD_PROPS}
+              {...scoreFieldProps}
               label="Starting score"
               placeholder="0"
               value={values.initialScore}
@@ -62,7 +69,7 @@ export function ScoringConfigFields({
               onChangeText={(initialScore) => onChange({ initialScore })}
             />
             <TextField
-              {...SCORE_FIELD_PROPS}
+              {...scoreFieldProps}
               label="Target score"
               placeholder="None"
               value={values.targetScore}

@@ -46,6 +46,7 @@ export function Wheel({ counters, rotationStyle, onPress }: WheelProps) {
           style={[styles.frame, frameLayout]}
         >
           <Animated.View
+            testID="wheel-rotor"
             renderToHardwareTextureAndroid
             shouldRasterizeIOS
             style={rotationStyle}

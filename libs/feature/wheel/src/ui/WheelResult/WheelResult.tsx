@@ -8,10 +8,13 @@ import { View } from 'react-native';
 import { styles } from './WheelResult.styles';
 
 const AVATAR_SIZE = 64;
-const MAX_SHORT_NAME_LENGTH = 9;
-const SHORT_NAME_FONT_SIZE = 38;
-const LONG_NAME_FONT_SIZE = 22;
 const MAX_FONT_SCALE = 1.4;
+
+function getNameFontSize(name: string): number {
+  const length = getNameLength(name);
+  if (length <= 9) return 38;
+  return length <= 20 ? 22 : 18;
+}
 
 interface WheelResultProps {
   pickedCounter: CounterDraft | null;
@@ -46,7 +49,6 @@ export function WheelResult({
   }
 
   const { name, colorHex, emoji } = pickedCounter;
-  const isShortName = getNameLength(name) <= MAX_SHORT_NAME_LENGTH;
   return (
     <View accessible style={styles.result}>
       <CounterAvatar
@@ -66,7 +68,7 @@ export function WheelResult({
         <Typography
           role="heading"
           variant="title"
-          fontSize={isShortName ? SHORT_NAME_FONT_SIZE : LONG_NAME_FONT_SIZE}
+          fontSize={getNameFontSize(name)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {name}

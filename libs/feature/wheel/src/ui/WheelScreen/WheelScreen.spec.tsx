@@ -59,6 +59,36 @@ describe('the slices', () => {
   });
 });
 
+describe('a counter restored during a spin', () => {
+  async function restoreCounterDuringSpin() {
+    await launchOnBoard({ counters: COUNTERS });
+    pressButton('Edit Chloé');
+    pressButton(/^Delete/);
+    openWheel();
+    pressButton('Spin');
+    pressButton('Undo');
+    await advanceTime(SPIN_TIMEOUT_MS);
+  }
+
+  it('is absent from that spin', async () => {
+    await restoreCounterDuringSpin();
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(
+      'Wheel with 2 counters',
+    );
+  });
+
+  it('joins the next spin', async () => {
+    await restoreCounterDuringSpin();
+
+    pressButton('Spin again');
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(
+      'Wheel with 3 counters',
+    );
+  });
+});
+
 describe('a spin', () => {
   it('shows the name at the drawn index', async () => {
     const services = await launchOnWheel();
@@ -102,6 +132,17 @@ describe('a spin', () => {
     await advanceTime(3000);
 
     expect(screen.getByRole('button', { name: 'Spin' })).toBeDisabled();
+  });
+
+  it('renders nothing while the wheel turns', async () => {
+    await launchOnWheel();
+    pressButton('Spin');
+    const expectedProps = screen.getByRole('img').props;
+
+    await advanceTime(3000);
+
+    // A render of the screen would create a new props object.
+    expect(screen.getByRole('img').props).toBe(expectedProps);
   });
 
   it('picks once when Spin is pressed twice', async () => {
