@@ -2,7 +2,11 @@ import type { BoardCounter } from '@fivebar/shared-store';
 import { isRightToLeft } from '@fivebar/shared-ui';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getSlotOffset } from '../layout/dragGeometry';
+import {
+  getDraggedOffset,
+  getNearestIndex,
+  getSlotOffset,
+} from '../layout/dragGeometry';
 import type { GridLayout } from '../layout/gridLayout';
 import type { DragController } from './useGridDrag';
 
@@ -12,12 +16,12 @@ export function useDragGesture(
   grid: GridLayout,
   dragController: DragController,
 ) {
-  const { drag, orderedIds, scrollOffset, onDragStart, onDragEnd } =
-    dragController;
+  const { drag, scrollOffset, onDragStart, onDragEnd } = dragController;
   const counterId = counter.id;
   const xSign = isRightToLeft() ? -1 : 1;
 
   return usePanGesture({
+    testID: `drag-${counter.name}`,
     minDistance: 0,
     onActivate: () => {
       'worklet';
@@ -40,11 +44,13 @@ export function useDragGesture(
     },
     onDeactivate: ({ canceled }) => {
       'worklet';
-      if (drag.get()?.counterId !== counterId) return;
-      drag.set(null);
+      const current = drag.get();
+      if (current?.counterId !== counterId) return;
+      const offset = getDraggedOffset(grid, current, scrollOffset.get());
       const toIndex = canceled
         ? counter.position
-        : orderedIds.get().indexOf(counterId);
+        : getNearestIndex(grid, offset);
+      drag.set(null);
       scheduleOnRN(onDragEnd, counter, toIndex);
     },
   });

@@ -14,18 +14,16 @@ import {
 } from 'react-native-reanimated';
 import { CARD_HEADER_HEIGHT } from '../layout/cardLayout';
 import {
-  clampOffset,
   getAutoScrollSpeed,
+  getDraggedOffset,
   getNearestIndex,
+  type DragMotion,
   type Offset,
 } from '../layout/dragGeometry';
 import type { GridLayout } from '../layout/gridLayout';
 
-interface Drag {
+interface Drag extends DragMotion {
   counterId: string;
-  /** The card's offset from the viewport when the drag started. */
-  origin: Offset;
-  translation: Offset;
 }
 
 export interface DragController {
@@ -57,11 +55,7 @@ export function useGridDrag(
 
   const draggedOffset = useDerivedValue(() => {
     const current = drag.get();
-    if (!current) return null;
-    return clampOffset(grid, {
-      x: current.origin.x + current.translation.x,
-      y: current.origin.y + current.translation.y + scrollOffset.get(),
-    });
+    return current && getDraggedOffset(grid, current, scrollOffset.get());
   });
 
   useAnimatedReaction(

@@ -86,7 +86,7 @@ export function getCardLayout(card: Size, isStacked: boolean): CardLayout {
     stepArea: { width: stepWidth, height: bodyHeight },
     stepCircleSize: Math.min(stepWidth - circleMargin, bodyHeight - spacing.xs),
     scoreArea: {
-      width: width - 2 * stepWidth - spacing.xs,
+      width: width - 2 * stepWidth - (isSmall ? spacing.xs : spacing.md),
       height: bodyHeight,
     },
   };

@@ -7,6 +7,12 @@ export interface Offset {
   y: number;
 }
 
+export interface DragMotion {
+  /** The card's offset from the viewport when the drag started. */
+  origin: Offset;
+  translation: Offset;
+}
+
 const AUTO_SCROLL_EDGE_HEIGHT = 96;
 const MAX_AUTO_SCROLL_POINTS_PER_MS = 1;
 
@@ -18,9 +24,15 @@ export function getSlotOffset(grid: GridLayout, index: number): Offset {
   };
 }
 
-/** Keeps a dragged card inside the grid's content. */
-export function clampOffset(grid: GridLayout, { x, y }: Offset): Offset {
+/** Returns the offset of the dragged card, kept inside the grid's content. */
+export function getDraggedOffset(
+  grid: GridLayout,
+  { origin, translation }: DragMotion,
+  scrollOffset: number,
+): Offset {
   'worklet';
+  const x = origin.x + translation.x;
+  const y = origin.y + translation.y + scrollOffset;
   return {
     x: clamp(x, 0, (grid.columnCount - 1) * grid.columnStride),
     y: clamp(y, 0, grid.contentHeight - grid.card.height),

@@ -2,13 +2,11 @@ import { useAppNavigation } from '@fivebar/shared-navigation';
 import { useBoard } from '@fivebar/shared-store';
 import { IconButton, ScreenHeader } from '@fivebar/shared-ui';
 import { SortChip } from '../SortChip/SortChip';
-
-const MIN_WHEEL_COUNTER_COUNT = 2;
+import { WheelButton } from '../WheelButton/WheelButton';
 
 export function BoardHeader() {
   const navigation = useAppNavigation();
   const groupName = useBoard(({ group }) => group.name);
-  const counterCount = useBoard(({ counters }) => counters.length);
 
   return (
     <ScreenHeader
@@ -16,12 +14,7 @@ export function BoardHeader() {
       accessory={<SortChip />}
       actions={
         <>
-          <IconButton
-            icon="ferris-wheel"
-            label="Random wheel"
-            isDisabled={counterCount < MIN_WHEEL_COUNTER_COUNT}
-            onPress={() => navigation.navigate('Wheel')}
-          />
+          <WheelButton />
           <IconButton
             icon="history"
             label="History"

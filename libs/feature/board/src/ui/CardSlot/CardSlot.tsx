@@ -25,7 +25,10 @@ export const CardSlot = memo(function CardSlot({
 }: CardSlotProps) {
   const slotStyle = useSlotStyle(counter.id, index, grid, dragController);
   return (
-    <Animated.View style={[styles.slot, slotStyle]}>
+    <Animated.View
+      testID={`slot-${counter.name}`}
+      style={[styles.slot, slotStyle]}
+    >
       <CounterCard
         counter={counter}
         layout={grid.card}

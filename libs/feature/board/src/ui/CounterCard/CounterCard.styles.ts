@@ -24,7 +24,7 @@ export const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   headerSpace: { flexGrow: 1, alignSelf: 'stretch' },
   row: { flexDirection: 'row', alignItems: 'center' },
-  score: { flex: 1, alignSelf: 'stretch' },
+  inlineScore: { flex: 1 },
   // The score's line box is taller than its digits; the excess must not take the header's touches.
   scoreButton: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
 });

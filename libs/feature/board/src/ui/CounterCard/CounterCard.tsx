@@ -26,7 +26,7 @@ interface CounterCardProps {
 /** Reads no score: CardScore, DeltaBadge and LeaderCrown subscribe, so a tap renders only them. */
 export function CounterCard({ counter, layout, handle }: CounterCardProps) {
   const { id: counterId, name, emoji, colorHex } = counter;
-  const { width, height, isSmall, isStacked } = layout;
+  const { width, height, isSmall, isStacked, scoreArea } = layout;
   const navigation = useAppNavigation();
   const { foregroundColor, fillStyle } = useCounterColors(colorHex);
   const { shakeStyle, flashStyle } = useClampFeedback(counterId);
@@ -34,7 +34,13 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
   const openKeypad = () => navigation.navigate('Keypad', { counterId });
 
   const score = (
-    <Animated.View style={[styles.score, flashStyle]}>
+    <Animated.View
+      style={[
+        !isStacked && styles.inlineScore,
+        { height: scoreArea.height },
+        flashStyle,
+      ]}
+    >
       <FeedbackPressable
         // CardScore is the accessible element, because its name changes with each tap.
         accessible={false}
@@ -46,7 +52,7 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
       >
         <CardScore
           counter={counter}
-          area={layout.scoreArea}
+          area={scoreArea}
           color={foregroundColor}
           onActivate={openKeypad}
         />

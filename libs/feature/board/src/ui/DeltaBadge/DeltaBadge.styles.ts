@@ -1,22 +1,22 @@
-import { fontFamilies, sizes, spacing } from '@fivebar/shared-theme';
+import { fontFamilies, radii, sizes, spacing } from '@fivebar/shared-theme';
 import { StyleSheet } from 'react-native';
-
-const BADGE_HEIGHT = 26;
 
 export const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    end: spacing.sm,
-    minWidth: 40,
+    end: spacing.xs,
+    minWidth: 46,
     paddingHorizontal: spacing.sm,
-    borderRadius: BADGE_HEIGHT / 2,
+    // In the card's color, to set the badge apart from a long name below it.
+    borderWidth: 3,
+    borderRadius: radii.key,
     overflow: 'hidden',
     pointerEvents: 'none',
     fontFamily: fontFamilies.bold,
     fontSize: 16,
     fontVariant: ['tabular-nums'],
     includeFontPadding: false,
-    lineHeight: BADGE_HEIGHT,
+    lineHeight: 26,
     textAlign: 'center',
     writingDirection: 'ltr',
   },

@@ -13,11 +13,15 @@ interface DeltaBadgeProps {
 
 /** Renders on every tap, so it uses Text directly instead of ScoreText and its wrappers. */
 export function DeltaBadge({ counter, isBesideHandle }: DeltaBadgeProps) {
-  const runningDelta = useRunningDelta(counter.id);
+  const runningDelta = useRunningDelta(counter);
   const { foregroundColor } = useCounterColors(counter.colorHex);
   if (runningDelta === 0) return null;
 
-  const colors = { color: counter.colorHex, backgroundColor: foregroundColor };
+  const colors = {
+    color: counter.colorHex,
+    borderColor: counter.colorHex,
+    backgroundColor: foregroundColor,
+  };
   return (
     <Text
       maxFontSizeMultiplier={1.3}

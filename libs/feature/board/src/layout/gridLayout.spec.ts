@@ -1,0 +1,108 @@
+import { formatScore, MAX_SCORE, MIN_SCORE } from '@fivebar/shared-domain';
+import fc from 'fast-check';
+import { getScoreFontSize, getScoreWidthEm } from './cardLayout';
+import { getGridLayout, getMountedRange } from './gridLayout';
+
+const VIEWPORTS = {
+  smallPhone: { width: 296, height: 390 },
+  phone: { width: 366, height: 590 },
+  landscape: { width: 820, height: 250 },
+  tablet: { width: 796, height: 930 },
+};
+
+function createGrid({
+  viewport = 'phone',
+  counterCount = 4,
+  isCompact = false,
+  score = 0,
+}) {
+  return getGridLayout({
+    viewport: VIEWPORTS[viewport],
+    counterCount,
+    isCompact,
+    scoreWidthEm: getScoreWidthEm(formatScore(score)),
+  });
+}
+
+const gridOptions = fc.record({
+  viewport: fc.constantFrom(...Object.keys(VIEWPORTS)),
+  counterCount: fc.integer({ min: 1, max: 500 }),
+  isCompact: fc.boolean(),
+  score: fc.integer({ min: MIN_SCORE, max: MAX_SCORE }),
+});
+
+describe('getGridLayout', () => {
+  it.each([
+    ['phone', 4, false, 1],
+    ['phone', 4, true, 2],
+    ['phone', 1, true, 1],
+    ['smallPhone', 30, true, 2],
+    ['landscape', 2, false, 2],
+    ['landscape', 30, false, 3],
+    ['tablet', 4, false, 2],
+  ])(
+    'on a %s with %i counters and isCompact %s has %i columns',
+    (viewport, counterCount, isCompact, expectedCount) => {
+      expect(
+        createGrid({ viewport, counterCount, isCompact }).columnCount,
+      ).toBe(expectedCount);
+    },
+  );
+
+  it('shares the height between cards that fit', () => {
+    expect(createGrid({ counterCount: 2 }).contentHeight).toBe(590);
+  });
+
+  it.each([
+    [false, 120],
+    [true, 96],
+  ])(
+    'with isCompact %s shrinks cards to no less than %i pt',
+    (isCompact, expectedHeight) => {
+      expect(createGrid({ counterCount: 30, isCompact }).card.height).toBe(
+        expectedHeight,
+      );
+    },
+  );
+
+  it.each([
+    [999, false],
+    [MIN_SCORE, true],
+  ])(
+    'for a score of %i in a compact card sets isStacked to %s',
+    (score, isStacked) => {
+      const { card } = createGrid({ counterCount: 30, isCompact: true, score });
+      expect(card.isStacked).toBe(isStacked);
+    },
+  );
+
+  it('gives every score at least 20 pt', () => {
+    fc.assert(
+      fc.property(gridOptions, (options) => {
+        const { scoreArea } = createGrid(options).card;
+        return getScoreFontSize(formatScore(options.score), scoreArea) >= 20;
+      }),
+    );
+  });
+
+  it('gives − and + at least 44 pt', () => {
+    fc.assert(
+      fc.property(gridOptions, (options) => {
+        const { width, height } = createGrid(options).card.stepArea;
+        return Math.min(width, height) >= 44;
+      }),
+    );
+  });
+});
+
+describe('getMountedRange', () => {
+  it('includes every card of a board of 30', () => {
+    const range = getMountedRange(createGrid({ counterCount: 30 }), 20);
+    expect(range).toEqual({ startIndex: 0, endIndex: 30 });
+  });
+
+  it('includes a page above and below the viewport on a board of 500', () => {
+    const range = getMountedRange(createGrid({ counterCount: 500 }), 100);
+    expect(range).toEqual({ startIndex: 95, endIndex: 110 });
+  });
+});

@@ -1,0 +1,88 @@
+import {
+  advanceTime,
+  getCardLabels,
+  launchOnBoard,
+  pressButton,
+  readStoredTables,
+  selectBoardMenuRow,
+} from '@fivebar/test/support';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const sampleGroup = { counters: ['Ana', 'Ben'], scores: [7, 4] };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each([
+  ['Edit group', 'Close'],
+  ['Add several', 'Close'],
+  ['Score log', 'Back'],
+])('%s', (label, closeLabel) => {
+  it('opens its screen', async () => {
+    await launchOnBoard(sampleGroup);
+    selectBoardMenuRow(label);
+    expect(screen.getByRole('heading', { name: label })).toBeOnTheScreen();
+  });
+
+  it('returns to the board, not to the menu', async () => {
+    await launchOnBoard(sampleGroup);
+    selectBoardMenuRow(label);
+    pressButton(closeLabel);
+    expect(getCardLabels()).toEqual(['Ana score 7', 'Ben score 4']);
+  });
+});
+
+describe('Export CSV', () => {
+  it("shares the group's scores once", async () => {
+    const { fileSharing } = await launchOnBoard(sampleGroup);
+    selectBoardMenuRow('Export CSV');
+    await advanceTime(5000);
+    expect(fileSharing.sharedFiles).toEqual([
+      expect.objectContaining({
+        content: expect.stringContaining('Rummy,Ana,,7,0'),
+      }),
+    ]);
+  });
+
+  it('shares nothing while the menu is closing', async () => {
+    const { fileSharing } = await launchOnBoard(sampleGroup);
+    selectBoardMenuRow('Export CSV');
+    await advanceTime(400);
+    expect(fileSharing.sharedFiles).toEqual([]);
+  });
+
+  it('waits for a sheet that was opened in the meantime', async () => {
+    const { fileSharing } = await launchOnBoard(sampleGroup);
+    selectBoardMenuRow('Export CSV');
+    pressButton('Ana score 7');
+    await advanceTime(5000);
+    expect(fileSharing.sharedFiles).toEqual([]);
+    pressButton('Close');
+    await advanceTime(500);
+    expect(fileSharing.sharedFiles).toHaveLength(1);
+  });
+
+  it('says "Nothing to export." when there are no counters', async () => {
+    await launchOnBoard({ counters: [] });
+    selectBoardMenuRow('Export CSV');
+    await advanceTime(500);
+    expect(screen.getByText('Nothing to export.')).toBeOnTheScreen();
+  });
+});
+
+describe('Duplicate group', () => {
+  it('shows the board of the copy, without scores', async () => {
+    await launchOnBoard(sampleGroup);
+    selectBoardMenuRow('Duplicate group');
+    expect(getCardLabels()).toEqual(['Ana score 0', 'Ben score 0']);
+  });
+
+  it('makes one copy when pressed twice', async () => {
+    const services = await launchOnBoard(sampleGroup);
+    pressButton('Menu');
+    const row = screen.getByRole('button', { name: 'Duplicate group' });
+    fireEvent.press(row);
+    fireEvent.press(row);
+    expect(readStoredTables(services).groups).toHaveLength(2);
+  });
+});

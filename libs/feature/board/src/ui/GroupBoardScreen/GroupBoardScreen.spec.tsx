@@ -1,0 +1,47 @@
+import { launchOnBoard, pressButton } from '@fivebar/test/support';
+import { screen } from '@testing-library/react-native';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it("has the group's name as its title", async () => {
+  await launchOnBoard({ name: 'Hearts' });
+  expect(screen.getByRole('heading', { name: 'Hearts' })).toBeOnTheScreen();
+});
+
+it('disables the wheel with one counter', async () => {
+  await launchOnBoard({ counters: ['Ana'] });
+  expect(screen.getByRole('button', { name: 'Random wheel' })).toBeDisabled();
+});
+
+it('opens the wheel with two counters', async () => {
+  await launchOnBoard({ counters: ['Ana', 'Ben'] });
+  pressButton('Random wheel');
+  expect(screen.getByRole('button', { name: 'Spin' })).toBeOnTheScreen();
+});
+
+it('opens History', async () => {
+  await launchOnBoard({ counters: ['Ana'] });
+  pressButton('History');
+  expect(screen.getByText('No saved results yet.')).toBeOnTheScreen();
+});
+
+describe('without counters', () => {
+  it.each([
+    ['Add a counter', 'New counter'],
+    ['Add several', 'Add several'],
+  ])('"%s" opens the sheet "%s"', async (label, expectedTitle) => {
+    await launchOnBoard({ counters: [] });
+    pressButton(label);
+    expect(
+      screen.getByRole('heading', { name: expectedTitle }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the empty state after the last counter is deleted', async () => {
+    await launchOnBoard({ counters: ['Ana'] });
+    pressButton('Edit Ana');
+    pressButton('Delete');
+    expect(screen.getByText('No counters yet')).toBeOnTheScreen();
+  });
+});

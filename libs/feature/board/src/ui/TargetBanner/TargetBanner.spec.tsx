@@ -1,0 +1,61 @@
+import {
+  getCardLabels,
+  launchOnBoard,
+  pressButton,
+  tapPlus,
+} from '@fivebar/test/support';
+import { screen } from '@testing-library/react-native';
+
+const counters = ['Ana', 'Ben', 'Cy'];
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('is absent without a target score', async () => {
+  await launchOnBoard({ counters });
+  expect(screen.queryByText(/Playing to|reached/)).toBeNull();
+});
+
+it('names the target, without Reset all, until it is reached', async () => {
+  await launchOnBoard({ counters, targetScore: 500, scores: [499] });
+  expect(screen.getByText('Playing to 500')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reset all' })).toBeNull();
+});
+
+it('names the counter that counts up to the target', async () => {
+  await launchOnBoard({ counters, targetScore: 500, scores: [499] });
+  tapPlus('Ana');
+  expect(screen.getByText('Ana reached 500')).toBeOnTheScreen();
+});
+
+it('names the counter that counts down to the target', async () => {
+  await launchOnBoard({
+    counters,
+    initialScore: 20,
+    targetScore: 0,
+    scores: [20, 1],
+  });
+  pressButton('Subtract 1 from Ben');
+  expect(screen.getByText('Ben reached 0')).toBeOnTheScreen();
+});
+
+it.each([
+  [[10, 3, 12], 'Ana and Cy reached 10'],
+  [[10, 11, 12], '3 counters reached 10'],
+])('for scores %j says "%s"', async (scores, expectedMessage) => {
+  await launchOnBoard({ counters, targetScore: 10, scores });
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('lets play continue past the target', async () => {
+  await launchOnBoard({ counters, targetScore: 10, scores: [10] });
+  tapPlus('Ana');
+  expect(getCardLabels()[0]).toBe('Ana score 11');
+});
+
+it('starts a new game with Reset all', async () => {
+  await launchOnBoard({ counters, targetScore: 10, scores: [10] });
+  pressButton('Reset all');
+  pressButton('Save & reset');
+  expect(getCardLabels()[0]).toBe('Ana score 0');
+});

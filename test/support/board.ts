@@ -1,0 +1,20 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from './renderFivebar';
+
+/** Returns the mounted cards in display order, each as "Ana score 3". */
+export function getCardLabels() {
+  return screen
+    .queryAllByRole('button', { name: / score −?[\d,]+$/ })
+    .map(({ props }) => props['aria-label']);
+}
+
+export function tapPlus(counterName, tapCount = 1) {
+  for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
+    pressButton(`Add 1 to ${counterName}`);
+  }
+}
+
+export function selectBoardMenuRow(label) {
+  pressButton('Menu');
+  pressButton(label);
+}
