@@ -40,6 +40,7 @@ export interface DragController {
 export function useGridDrag(
   counters: readonly BoardCounter[],
   grid: GridLayout,
+  isDraggable: boolean,
 ) {
   const { moveCounter } = useActions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -52,6 +53,15 @@ export function useGridDrag(
   useEffect(() => {
     if (draggedId === null) orderedIds.set(counters.map(({ id }) => id));
   }, [counters, draggedId, orderedIds]);
+
+  // A second finger can remove the handles during a drag, and then the gesture reports no end.
+  useEffect(() => {
+    if (!isDraggable) return;
+    return () => {
+      drag.set(null);
+      setDraggedId(null);
+    };
+  }, [isDraggable, drag]);
 
   const draggedOffset = useDerivedValue(() => {
     const current = drag.get();

@@ -72,7 +72,7 @@ describe('rounds', () => {
 it('Add a counter opens the editor for a new counter', async () => {
   await launchOnBoard({ counters });
   pressButton('Add a counter');
-  expect(screen.getByLabelText('New counter')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add counter')).toBeOnTheScreen();
 });
 
 it('the next tap replaces a toast with the controls', async () => {

@@ -83,6 +83,6 @@ describe('Duplicate group', () => {
     const row = screen.getByRole('button', { name: 'Duplicate group' });
     fireEvent.press(row);
     fireEvent.press(row);
-    expect(readStoredTables(services).groups).toHaveLength(2);
+    expect(readStoredTables(services).counter_groups).toHaveLength(2);
   });
 });

@@ -35,6 +35,7 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
 
   const score = (
     <Animated.View
+      testID="card-score"
       style={[
         !isStacked && styles.inlineScore,
         { height: scoreArea.height },
@@ -62,6 +63,7 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
 
   return (
     <Animated.View
+      testID={`card-${name}`}
       style={[styles.card, fillStyle, { width, height }, shakeStyle]}
     >
       <View style={[styles.header, !handle && styles.headerWithoutHandle]}>

@@ -8,6 +8,7 @@ import {
 import Animated from 'react-native-reanimated';
 import { useArrangement } from '../../hooks/useArrangement';
 import { useGridDrag } from '../../hooks/useGridDrag';
+import { useScrollToNewCounter } from '../../hooks/useScrollToNewCounter';
 import { useViewportSize } from '../../hooks/useViewportSize';
 import { getGridLayout, getMountedRange } from '../../layout/gridLayout';
 import { CardSlot } from '../CardSlot/CardSlot';
@@ -20,11 +21,17 @@ export function CounterGrid() {
   const isCompact = useAppState(({ settings }) => settings.compact);
   const isManual = useBoard(({ group }) => group.sortMode === 'manual');
   const counterCount = counters.length;
+  const isDraggable = isManual && counterCount > 1;
   const grid = useMemo(
     () => getGridLayout({ viewport, counterCount, isCompact, scoreWidthEm }),
     [viewport, counterCount, isCompact, scoreWidthEm],
   );
-  const { scrollRef, draggedId, dragController } = useGridDrag(counters, grid);
+  const { scrollRef, draggedId, dragController } = useGridDrag(
+    counters,
+    grid,
+    isDraggable,
+  );
+  useScrollToNewCounter(counters, grid, scrollRef);
   const [firstVisibleRow, setFirstVisibleRow] = useState(0);
   const { startIndex, endIndex } = getMountedRange(grid, firstVisibleRow);
 
@@ -59,7 +66,7 @@ export function CounterGrid() {
               counter={counter}
               index={index}
               grid={grid}
-              isDraggable={isManual && counterCount > 1}
+              isDraggable={isDraggable}
               dragController={dragController}
             />
           );

@@ -28,7 +28,7 @@ it('opens History', async () => {
 
 describe('without counters', () => {
   it.each([
-    ['Add a counter', 'New counter'],
+    ['Add a counter', 'Add counter'],
     ['Add several', 'Add several'],
   ])('"%s" opens the sheet "%s"', async (label, expectedTitle) => {
     await launchOnBoard({ counters: [] });
