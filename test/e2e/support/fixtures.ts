@@ -10,6 +10,8 @@ interface Fixtures {
 const EXPECTED_MESSAGES = [
   // react-native-paper requests the native driver on every platform.
   'Animated: `useNativeDriver` is not supported',
+  // A development build of Reanimated reports the setting itself.
+  '[Reanimated] Reduced motion setting is enabled',
 ];
 
 export const test = baseTest.extend<Fixtures>({
