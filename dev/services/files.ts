@@ -30,6 +30,13 @@ export const fileSharing: FileSharing = {
   },
 };
 
+/** A canvas cannot draw tabular digits, so scores laid out with them would be truncated. */
+function disableTabularDigits(root: HTMLElement): void {
+  for (const element of root.querySelectorAll('div')) {
+    element.style.fontVariant = 'normal';
+  }
+}
+
 export const viewCapture: ViewCapture = {
   async capturePng(viewRef) {
     const element: unknown = viewRef.current;
@@ -39,6 +46,7 @@ export const viewCapture: ViewCapture = {
     const canvas = await html2canvas(element, {
       backgroundColor: null,
       logging: false,
+      onclone: (_document, clone) => disableTabularDigits(clone),
       scale: 2,
     });
     return canvas.toDataURL('image/png').replace('data:image/png;base64,', '');
