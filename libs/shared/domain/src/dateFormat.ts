@@ -4,6 +4,9 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatISO } from 'date-fns/formatISO';
 import { formatCount } from './numberFormat';
 
+export { isSameDay } from 'date-fns/isSameDay';
+export { isSameMonth } from 'date-fns/isSameMonth';
+
 function createDateFormatter(options: Intl.DateTimeFormatOptions) {
   let dateFormat: Intl.DateTimeFormat | undefined;
   // Constructing a DateTimeFormat loads locale data, so it is deferred past launch.

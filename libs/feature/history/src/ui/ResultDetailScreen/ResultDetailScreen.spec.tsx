@@ -12,7 +12,7 @@ import {
   selectSegment,
 } from '@fivebar/test/support';
 
-const RESULT_NAME = / (won|tied) with /;
+const RESULT_NAME = /^(won|tied)$/;
 const TWO_PLAYERS = { counters: ['Ana', 'Ben'], results: [[7, 4]] };
 
 function navigateToResult() {
@@ -226,9 +226,7 @@ describe('Delete', () => {
     await openResult();
     pressButton('Delete result');
     pressButton('Undo');
-    expect(
-      screen.getByRole('button', { name: /^Ana won with 7/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Ana' })).toBeOnTheScreen();
   });
 
   test('stays on the result when the write fails', async () => {

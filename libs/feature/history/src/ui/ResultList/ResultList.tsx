@@ -1,7 +1,6 @@
-import { isSameMonth } from 'date-fns/isSameMonth';
 import { useState } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
-import { formatMonth } from '@fivebar/shared-domain';
+import { formatMonth, isSameMonth } from '@fivebar/shared-domain';
 import {
   useAppStore,
   usePagedQuery,

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { formatDayAndTime, formatScore } from '@fivebar/shared-domain';
+import { formatDayAndTime } from '@fivebar/shared-domain';
 import { useAppNavigation } from '@fivebar/shared-navigation';
 import { useActions, type ResultSummary } from '@fivebar/shared-store';
 import {
@@ -37,15 +37,12 @@ export const ResultRow = memo(function ResultRow({
 
   const winnerNames = winners.map(({ counterName }) => counterName).join(', ');
   const score = winners[0]?.score ?? 0;
-  const date = formatDayAndTime(savedAt);
-  const outcome = winners.length > 1 ? 'tied' : 'won';
   // A long list of names moves below the headline, where it has the card's full width.
   const hasNameList =
     winners.length > 1 && winnerNames.length > MAX_HEADLINE_LENGTH;
 
   return (
     <SwipeableRow
-      label={`${winnerNames} ${outcome} with ${formatScore(score)}, ${date}`}
       actions={[
         {
           label: 'Delete',
@@ -69,10 +66,12 @@ export const ResultRow = memo(function ResultRow({
             <Typography variant="heading" fontSize={18} style={styles.names}>
               {hasNameList ? `${winners.length} winners` : winnerNames}
             </Typography>
-            <Icon name="crown" size={18} tone="muted" />
+            <View role="img" aria-label={winners.length > 1 ? 'tied' : 'won'}>
+              <Icon name="crown" size={18} tone="muted" />
+            </View>
           </View>
           <Typography fontSize={14} tone="muted">
-            {date}
+            {formatDayAndTime(savedAt)}
           </Typography>
         </View>
         <View style={styles.trailing}>

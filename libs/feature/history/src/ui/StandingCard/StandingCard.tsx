@@ -38,7 +38,7 @@ export const StandingCard = memo(function StandingCard({
   const wins = formatCount(winCount, 'win');
   const winRateWidth = { width: `${(100 * winCount) / gameCount}%` } as const;
   const statistics = [
-    { label: 'Games', value: gameCount },
+    { label: 'Played', value: gameCount },
     { label: 'Average', value: averageScore },
     { label: 'Best', value: bestScore },
   ];

@@ -1,6 +1,9 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
-import { formatDate, type ScoreChange } from '@fivebar/shared-domain';
+import {
+  formatDate,
+  isSameDay,
+  type ScoreChange,
+} from '@fivebar/shared-domain';
 import { useAppStore, usePagedQuery } from '@fivebar/shared-store';
 import {
   EmptyState,
