@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+import { createSampleCounters } from '../../dev/sampleData/sampleCounters';
+import { DEFAULT_PALETTES } from '@fivebar/shared-domain';
+import { expect, openApp, test } from './support/fixtures';
+
+// Each of 12 counters has its own color of the palette, in order.
+const COUNTER_NAMES = createSampleCounters(12).map(({ name }) => name);
+
+async function openWheel(page: Page) {
+  await openApp(page, { scenario: 'counters-12' });
+  await page.getByRole('button', { name: 'Random wheel' }).tap();
+}
+
+async function spinWheel(page: Page) {
+  await page.getByRole('button', { name: /^Spin/ }).tap();
+  await page.getByText('Spinning…').waitFor();
+  await page.getByRole('button', { name: 'Spin again' }).waitFor();
+}
+
+/** Hit-tests the rendered wheel just below the tip of the pointer. */
+async function getNameUnderPointer(page: Page) {
+  const pointer = await page.getByTestId('wheel-pointer').boundingBox();
+  const colorHex = await page.evaluate(
+    ({ x, y, width, height }) =>
+      document
+        .elementFromPoint(x + width / 2, y + height + 2)
+        .getAttribute('fill'),
+    pointer,
+  );
+  return COUNTER_NAMES[DEFAULT_PALETTES.rainbow.indexOf(colorHex)];
+}
+
+async function expectPointerOnAnnouncedName(page: Page) {
+  const name = await getNameUnderPointer(page);
+  await expect(page.locator('#announcer')).toHaveText(
+    `The wheel picked ${name}`,
+  );
+}
+
+test('the pointer stops on the announced slice', async ({ page }) => {
+  await openWheel(page);
+
+  await spinWheel(page);
+
+  await expectPointerOnAnnouncedName(page);
+});
+
+test('the pointer stops on the announced slice after a second spin', async ({
+  page,
+}) => {
+  await openWheel(page);
+
+  await spinWheel(page);
+  await spinWheel(page);
+
+  await expectPointerOnAnnouncedName(page);
+});
+
+test('rotating the phone during a spin keeps the spin', async ({ page }) => {
+  await openWheel(page);
+  await page.getByRole('button', { name: 'Spin' }).tap();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.getByRole('button', { name: 'Spin again' }).waitFor();
+
+  await expectPointerOnAnnouncedName(page);
+});
+
+test('with Reduce Motion the wheel jumps to the announced slice', async ({
+  page,
+  browserErrors,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openWheel(page);
+  const transforms = await page
+    .getByTestId('wheel-rotor')
+    .evaluateHandle((rotor) => {
+      const values = new Set([rotor.style.transform]);
+      new MutationObserver(() => values.add(rotor.style.transform)).observe(
+        rotor,
+        { attributes: true },
+      );
+      return values;
+    });
+
+  await page.getByRole('button', { name: 'Spin' }).tap();
+  await page.getByRole('button', { name: 'Spin again' }).waitFor();
+
+  expect(await transforms.evaluate(({ size }) => size)).toBe(2);
+  await expectPointerOnAnnouncedName(page);
+  // A development bundle of Reanimated warns that the setting is on.
+  for (const message of browserErrors.splice(0)) {
+    expect(message).toContain('Reduced motion setting is enabled');
+  }
+});
