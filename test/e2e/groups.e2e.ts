@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from './support/fixtures';
 
+const ROW_SWIPE = { deltaX: -170, pauseMs: 200 };
+
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name });
 }
@@ -13,7 +15,7 @@ test.describe('the Groups list', () => {
   test.beforeEach(({ page }) => openApp(page, { scenario: 'demo' }));
 
   test('a swipe offers Rename', async ({ page, touch }) => {
-    await touch.swipe(getGroupRow(page, 'Pub quiz'), { deltaX: -170 });
+    await touch.swipe(getGroupRow(page, 'Pub quiz'), ROW_SWIPE);
     await getButton(page, 'Rename').tap();
     await page.getByLabel('Group name').fill('Trivia');
     await getButton(page, 'Save').tap();
@@ -22,7 +24,7 @@ test.describe('the Groups list', () => {
   });
 
   test('a swipe offers Delete', async ({ page, touch }) => {
-    await touch.swipe(getGroupRow(page, 'Pub quiz'), { deltaX: -170 });
+    await touch.swipe(getGroupRow(page, 'Pub quiz'), ROW_SWIPE);
     await page.getByRole('button', { name: 'Delete', exact: true }).tap();
     await getButton(page, 'Delete group').tap();
 

@@ -78,9 +78,11 @@ export async function createTouchInput(page: Page) {
       await page.waitForTimeout(pauseMs);
       await release();
     },
-    async swipe(target: Target, { deltaX = 0, deltaY = 0 }) {
+    /** `pauseMs` before releasing avoids a fling. Chromium sends no click for a tap that stops one. */
+    async swipe(target: Target, { deltaX = 0, deltaY = 0, pauseMs = 0 }) {
       await press(target);
       await moveTo({ x: position.x + deltaX, y: position.y + deltaY }, 8);
+      if (pauseMs > 0) await page.waitForTimeout(pauseMs);
       await release();
     },
   };
