@@ -44,6 +44,15 @@ const pressUndo = (store) => pressToastAction(store, 'Undo');
 const createKeypadWrite = (entry) => (store) =>
   store.actions.applyKeypadEntry({ counterId: store.counterId, ...entry });
 
+async function pickBackupOfDeletedGroup({ actions, services, groupId }) {
+  await actions.shareBackup();
+  services.documentPicker.setPickedFile(
+    services.fileSharing.sharedFiles[0].content,
+  );
+  actions.deleteGroup(groupId);
+  await actions.pickBackupFile();
+}
+
 /** Each title starts with the name of the action under test. prepare runs before the fault. */
 export const WRITE_CASES = [
   { title: 'tapCounter', write: tapPlus },
@@ -124,6 +133,12 @@ export const WRITE_CASES = [
     title: 'saveCustomPalette',
     write: (store) => store.actions.saveCustomPalette(['#FFFFFF']),
   },
+  {
+    title: 'restoreBackup',
+    prepare: pickBackupOfDeletedGroup,
+    write: (store) =>
+      store.actions.restoreBackup({ includesPreferences: true }),
+  },
 ];
 
 export const ACTIONS_WITHOUT_SQL_WRITES = [
@@ -132,6 +147,9 @@ export const ACTIONS_WITHOUT_SQL_WRITES = [
   'exportAllGroupsCsv',
   'exportOpenGroupCsv',
   'openGroup',
+  'pickBackupFile',
   'playHaptic',
+  'releasePickedBackup',
+  'shareBackup',
   'shareViewImage',
 ];
