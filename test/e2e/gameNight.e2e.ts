@@ -112,12 +112,8 @@ test('a quiz with 30 pasted teams', async ({ page }) => {
   const names = Array.from({ length: 30 }, (_, index) => `Team ${index + 1}`);
   await createGroup(page, 'Quiz');
   await tapButtons(page, 'Add several');
-  await fillField(
-    page,
-    'Names, one per line',
-    `\r\n ${names.join(' \r\n\r\n')}\r\n`,
-  );
-  await tapButtons(page, /^Add 30/);
+  await fillField(page, 'Counter names', `\r\n ${names.join(' \r\n\r\n')}\r\n`);
+  await tapButtons(page, 'Save');
   await enterHand(page, [3, 9, 5]);
   await tapButtons(page, 'Sort: manual');
   await expect(getButton(page, / score /).first()).toHaveAccessibleName(
