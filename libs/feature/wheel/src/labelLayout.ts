@@ -11,7 +11,8 @@ const MIN_FONT_SIZE = 9;
 const MIN_SHRUNK_FONT_SIZE = 12;
 const MIN_EMOJI_SIZE = 14;
 const MIN_VISIBLE_CHARACTER_COUNT = 4;
-const EMOJI_GAP = 4;
+/** The gap between an emoji and its name, as a fraction of the emoji's size. */
+const EMOJI_GAP_SCALE = 0.2;
 /** An estimate for Jost SemiBold, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 const MAX_TANGENTIAL_SLICE_COUNT = 8;
@@ -99,7 +100,9 @@ function getRadialLayout(
   );
   // The name starts where the slice becomes as wide as the text is tall.
   const start = Math.max(maxFontSize / widthRatio, radius * INNER_EDGE_RATIO);
-  const end = emoji ? outerEdge - emoji.size - EMOJI_GAP : outerEdge;
+  const end = emoji
+    ? outerEdge - emoji.size * (1 + EMOJI_GAP_SCALE)
+    : outerEdge;
   const width = end - start;
   const minWidth =
     MIN_VISIBLE_CHARACTER_COUNT * CHARACTER_WIDTH_RATIO * MIN_FONT_SIZE;
