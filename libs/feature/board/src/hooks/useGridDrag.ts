@@ -12,7 +12,6 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { CARD_HEADER_HEIGHT } from '../layout/cardLayout';
 import {
   getAutoScrollSpeed,
   getDraggedOffset,
@@ -87,7 +86,7 @@ export function useGridDrag(
     const current = drag.get();
     if (!current) return;
     const { origin, translation } = current;
-    const fingerY = origin.y + translation.y + CARD_HEADER_HEIGHT / 2;
+    const fingerY = origin.y + translation.y + grid.card.header.height / 2;
     const speed = getAutoScrollSpeed(grid, fingerY, translation.y);
     if (speed === 0) return;
     const maxOffset = Math.max(0, grid.contentHeight - grid.viewportHeight);

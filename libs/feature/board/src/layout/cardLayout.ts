@@ -5,9 +5,16 @@ export interface Size {
   height: number;
 }
 
+export interface HeaderLayout {
+  height: number;
+  paddingStart: number;
+  emojiSize: number;
+  nameFontSize: number;
+}
+
 export interface CardLayout extends Size {
-  /** Selects the smaller name, emoji and padding. */
   isSmall: boolean;
+  header: HeaderLayout;
   /** Whether − and + are below the score instead of beside it. */
   isStacked: boolean;
   /** The touch area of − and of +. */
@@ -16,13 +23,34 @@ export interface CardLayout extends Size {
   scoreArea: Size;
 }
 
-export const CARD_HEADER_HEIGHT = sizes.touchTarget;
 export const MIN_STACKED_CARD_HEIGHT = 132;
 
+const HEADER_LAYOUTS = {
+  small: {
+    height: sizes.touchTarget,
+    paddingStart: 10,
+    emojiSize: 26,
+    nameFontSize: 17,
+  },
+  regular: {
+    height: 46,
+    paddingStart: spacing.md,
+    emojiSize: 32,
+    nameFontSize: 22,
+  },
+  large: {
+    height: 72,
+    paddingStart: spacing.lg,
+    emojiSize: 46,
+    nameFontSize: 32,
+  },
+} satisfies Record<string, HeaderLayout>;
+
 const MIN_INLINE_SCORE_FONT_SIZE = 20;
-const MAX_SCORE_FONT_SIZE = 220;
+const MAX_SCORE_FONT_SIZE = 280;
 const MAX_SMALL_CARD_WIDTH = 230;
 const MAX_SMALL_CARD_HEIGHT = 116;
+const MIN_LARGE_CARD_SIZE: Size = { width: 340, height: 340 };
 const SCORE_HEIGHT_RATIO = 0.88;
 
 // The widths in em of Jost SemiBold's tabular digits and signs, and of its group separators.
@@ -59,17 +87,22 @@ export function getCardLayout(card: Size, isStacked: boolean): CardLayout {
   const { width, height } = card;
   const isSmall =
     width <= MAX_SMALL_CARD_WIDTH || height <= MAX_SMALL_CARD_HEIGHT;
-  const bodyHeight = height - CARD_HEADER_HEIGHT - spacing.sm;
-  const shared = { width, height, isSmall, isStacked };
+  const isLarge =
+    width >= MIN_LARGE_CARD_SIZE.width && height >= MIN_LARGE_CARD_SIZE.height;
+  const header = isSmall
+    ? HEADER_LAYOUTS.small
+    : HEADER_LAYOUTS[isLarge ? 'large' : 'regular'];
+  const bodyHeight = height - header.height - spacing.sm;
+  const shared = { width, height, isSmall, isStacked, header };
 
   if (isStacked) {
-    const stepHeight = clamp(bodyHeight * 0.36, sizes.touchTarget, 96);
+    const stepHeight = clamp(bodyHeight * 0.36, sizes.touchTarget, 140);
     return {
       ...shared,
       stepArea: { width: width / 2, height: stepHeight },
-      stepCircleSize: Math.min(stepHeight - spacing.xs, width / 3, 80),
+      stepCircleSize: Math.min(stepHeight - spacing.xs, width / 3, 104),
       scoreArea: {
-        width: width - 2 * spacing.md,
+        width: width * 0.82,
         height: bodyHeight - stepHeight,
       },
     };

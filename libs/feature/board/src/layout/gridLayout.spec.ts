@@ -6,7 +6,7 @@ import { getGridLayout, getMountedRange } from './gridLayout';
 const VIEWPORTS = {
   smallPhone: { width: 296, height: 390 },
   phone: { width: 366, height: 590 },
-  landscape: { width: 820, height: 250 },
+  landscape: { width: 820, height: 230 },
   tablet: { width: 796, height: 930 },
 };
 
@@ -38,6 +38,7 @@ describe('getGridLayout', () => {
     ['phone', 1, true, 1],
     ['smallPhone', 30, true, 2],
     ['landscape', 2, false, 2],
+    ['landscape', 4, false, 4],
     ['landscape', 30, false, 3],
     ['tablet', 4, false, 2],
   ])(
@@ -97,12 +98,17 @@ describe('getGridLayout', () => {
 
 describe('getMountedRange', () => {
   it('includes every card of a board of 30', () => {
-    const range = getMountedRange(createGrid({ counterCount: 30 }), 20);
+    const range = getMountedRange(createGrid({ counterCount: 30 }), 2560);
     expect(range).toEqual({ startIndex: 0, endIndex: 30 });
   });
 
   it('includes a page above and below the viewport on a board of 500', () => {
-    const range = getMountedRange(createGrid({ counterCount: 500 }), 100);
+    const range = getMountedRange(createGrid({ counterCount: 500 }), 12_800);
     expect(range).toEqual({ startIndex: 95, endIndex: 110 });
+  });
+
+  it('includes the last cards for an offset past the end', () => {
+    const range = getMountedRange(createGrid({ counterCount: 500 }), 99_999);
+    expect(range.startIndex).toBe(490);
   });
 });

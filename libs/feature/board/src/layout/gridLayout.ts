@@ -45,16 +45,25 @@ function getCardSize(options: GridOptions, columnCount: number): Size {
   };
 }
 
-/** Picks the column count with the largest cards, or the most columns if the board must scroll. */
-function getColumnCount(options: GridOptions, minCard: Size): number {
+function countFittingColumns(options: GridOptions, cardWidth: number): number {
   const { viewport, counterCount, isCompact } = options;
-  const minCount = Math.min(isCompact ? 2 : 1, counterCount);
   const fittingCount = Math.floor(
-    (viewport.width + CARD_GAP) / (minCard.width + CARD_GAP),
+    (viewport.width + CARD_GAP) / (cardWidth + CARD_GAP),
   );
-  const maxCount = Math.max(minCount, Math.min(fittingCount, counterCount));
+  return Math.min(Math.max(fittingCount, isCompact ? 2 : 1), counterCount);
+}
 
-  let best = { columnCount: maxCount, usableHeight: 0 };
+/** Picks the column count with the largest cards among those that need no scrolling, if any. */
+function getColumnCount(options: GridOptions, minCard: Size): number {
+  const minCount = Math.min(options.isCompact ? 2 : 1, options.counterCount);
+  const scrollingCount = countFittingColumns(options, minCard.width);
+  // A board that has columns anyway may narrow them to show every card, as in phone landscape.
+  const maxCount =
+    scrollingCount === 1
+      ? 1
+      : countFittingColumns(options, MIN_COMPACT_CARD_SIZE.width);
+
+  let best = { columnCount: scrollingCount, usableHeight: 0 };
   for (let columnCount = minCount; columnCount <= maxCount; columnCount++) {
     const { width, height } = getCardSize(options, columnCount);
     const usableHeight = Math.min(width / IDEAL_ASPECT_RATIO, height);
@@ -88,11 +97,16 @@ export function getGridLayout(options: GridOptions): GridLayout {
 }
 
 /** Returns the indexes to mount, endIndex excluded: on a large board, those near the viewport. */
-export function getMountedRange(grid: GridLayout, firstVisibleRow: number) {
+export function getMountedRange(grid: GridLayout, scrollOffset: number) {
   const { counterCount, columnCount, rowStride, viewportHeight } = grid;
   if (counterCount <= MAX_FULLY_MOUNTED_COUNT) {
     return { startIndex: 0, endIndex: counterCount };
   }
+  // scrollOffset can be past the end after the content shrinks, until the next scroll event.
+  const maxOffset = Math.max(0, grid.contentHeight - viewportHeight);
+  const firstVisibleRow = Math.floor(
+    Math.min(scrollOffset, maxOffset) / rowStride,
+  );
   const pageRowCount = Math.ceil(viewportHeight / rowStride);
   return {
     startIndex: Math.max(0, firstVisibleRow - pageRowCount) * columnCount,

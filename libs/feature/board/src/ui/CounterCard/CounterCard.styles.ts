@@ -1,13 +1,11 @@
 import { radii, sizes, spacing } from '@fivebar/shared-theme';
 import { StyleSheet } from 'react-native';
-import { CARD_HEADER_HEIGHT } from '../../layout/cardLayout';
 
 export const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm, borderRadius: radii.card },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: CARD_HEADER_HEIGHT,
   },
   headerWithoutHandle: { paddingEnd: spacing.md },
   nameButton: {
@@ -15,12 +13,8 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     alignSelf: 'stretch',
-    gap: spacing.sm,
     minWidth: sizes.touchTarget,
-    paddingStart: spacing.md,
-    paddingTop: spacing.xs,
   },
-  smallNameButton: { gap: 6, paddingStart: 10, paddingTop: 0 },
   name: { flexShrink: 1 },
   headerSpace: { flexGrow: 1, alignSelf: 'stretch' },
   row: { flexDirection: 'row', alignItems: 'center' },

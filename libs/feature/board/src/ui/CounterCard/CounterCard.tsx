@@ -26,7 +26,7 @@ interface CounterCardProps {
 /** Reads no score: CardScore, DeltaBadge and LeaderCrown subscribe, so a tap renders only them. */
 export function CounterCard({ counter, layout, handle }: CounterCardProps) {
   const { id: counterId, name, emoji, colorHex } = counter;
-  const { width, height, isSmall, isStacked, scoreArea } = layout;
+  const { width, height, isSmall, isStacked, scoreArea, header } = layout;
   const navigation = useAppNavigation();
   const { foregroundColor, fillStyle } = useCounterColors(colorHex);
   const { shakeStyle, flashStyle } = useClampFeedback(counterId);
@@ -66,17 +66,26 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
       testID={`card-${name}`}
       style={[styles.card, fillStyle, { width, height }, shakeStyle]}
     >
-      <View style={[styles.header, !handle && styles.headerWithoutHandle]}>
+      <View
+        style={[
+          styles.header,
+          { height: header.height },
+          !handle && styles.headerWithoutHandle,
+        ]}
+      >
         <FeedbackPressable
           aria-label={`Edit ${name}`}
           onPress={openEditor}
           onLongPress={openEditor}
-          style={[styles.nameButton, isSmall && styles.smallNameButton]}
+          style={[
+            styles.nameButton,
+            { paddingStart: header.paddingStart, gap: header.emojiSize / 4 },
+          ]}
         >
-          <EmojiDisc emoji={emoji} size={isSmall ? 26 : 32} />
+          <EmojiDisc emoji={emoji} size={header.emojiSize} />
           <Typography
             variant="heading"
-            fontSize={isSmall ? 17 : 22}
+            fontSize={header.nameFontSize}
             color={foregroundColor}
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
@@ -88,7 +97,7 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
         <LeaderCrown
           counter={counter}
           color={foregroundColor}
-          isSmall={isSmall}
+          size={header.nameFontSize}
         />
         <Pressable
           accessible={false}

@@ -32,14 +32,14 @@ export function CounterGrid() {
     isDraggable,
   );
   useScrollToNewCounter(counters, grid, scrollRef);
-  const [firstVisibleRow, setFirstVisibleRow] = useState(0);
-  const { startIndex, endIndex } = getMountedRange(grid, firstVisibleRow);
+  const [roundedOffset, setRoundedOffset] = useState(0);
+  const { startIndex, endIndex } = getMountedRange(grid, roundedOffset);
 
   const handleScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) => {
     const offset = event.nativeEvent.contentOffset.y;
     // During a drag, auto-scroll sets scrollOffset and is ahead of these events.
     if (draggedId === null) dragController.scrollOffset.set(offset);
-    setFirstVisibleRow(Math.floor(offset / grid.rowStride));
+    setRoundedOffset(Math.round(offset / grid.rowStride) * grid.rowStride);
   };
 
   return (

@@ -6,10 +6,10 @@ import { styles } from './LeaderCrown.styles';
 interface LeaderCrownProps {
   counter: BoardCounter;
   color: string;
-  isSmall: boolean;
+  size: number;
 }
 
-export function LeaderCrown({ counter, color, isSmall }: LeaderCrownProps) {
+export function LeaderCrown({ counter, color, size }: LeaderCrownProps) {
   const isLeading = useBoard(
     ({ scores, leadingScore }) => scores.get(counter.id) === leadingScore,
   );
@@ -19,9 +19,9 @@ export function LeaderCrown({ counter, color, isSmall }: LeaderCrownProps) {
       accessible
       role="img"
       aria-label={`${counter.name} leads`}
-      style={isSmall ? styles.smallCrown : styles.crown}
+      style={styles.crown}
     >
-      <Icon name="crown" size={isSmall ? 18 : 22} color={color} />
+      <Icon name="crown" size={size} color={color} />
     </View>
   );
 }
