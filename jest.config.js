@@ -14,7 +14,10 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['apps', 'libs', 'dev', 'test'],
   testMatch: ['**/*.spec.ts?(x)'],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(e2e|benchmark)/'],
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '<rootDir>/test/(e2e|benchmark|screenshots)/',
+  ],
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
   },

@@ -48,6 +48,17 @@
       .simulated-insets > div[style*='safe-area-inset'] {
         padding: 47px 0 34px !important;
       }
+      /* A phone with a home button, then a phone in landscape. */
+      @media (pointer: coarse) and (max-height: 667px) {
+        .simulated-insets > div[style*='safe-area-inset'] {
+          padding: 20px 0 0 !important;
+        }
+      }
+      @media (pointer: coarse) and (max-height: 500px) {
+        .simulated-insets > div[style*='safe-area-inset'] {
+          padding: 0 47px 21px !important;
+        }
+      }
 
       /* In a desktop window, the body is a phone-sized frame. */
       @media (pointer: fine) and (min-width: 1100px) {
