@@ -12,6 +12,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from './RouteLayer.styles';
+import { TapShield } from './TapShield';
 
 const DialogCountContext = createContext<Dispatch<
   SetStateAction<number>
@@ -20,6 +21,9 @@ const DialogCountContext = createContext<Dispatch<
 /**
  * The root of every screen and sheet. It avoids the keyboard, hosts the route's dialogs, and
  * hides the route from screen readers while a dialog or another route covers it.
+ *
+ * When the route comes to the front, or one of its dialogs opens or closes, it ignores touches
+ * for a moment, so that the second tap of a double tap cannot press what has just appeared.
  */
 export function RouteLayer({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
@@ -41,6 +45,7 @@ export function RouteLayer({ children }: { children: ReactNode }) {
           {children}
         </KeyboardAvoidingView>
       </Portal.Host>
+      {isFocused && <TapShield key={dialogCount} />}
     </DialogCountContext>
   );
 }
