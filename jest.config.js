@@ -27,10 +27,12 @@ module.exports = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/setup/hermes.ts',
+    '<rootDir>/test/setup/locale.ts',
   ],
   setupFilesAfterEnv: [
     '<rootDir>/test/setup/nativeModules.tsx',
     '<rootDir>/test/setup/sqlJs.ts',
+    '<rootDir>/test/setup/fakeTimers.ts',
     '<rootDir>/test/setup/fastCheck.ts',
     '<rootDir>/test/setup/failOnConsole.ts',
   ],

@@ -28,10 +28,6 @@ function addCounter(name) {
   pressButton('Save');
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test('1. a new group is listed with 0 counters', async () => {
   await launchFivebar();
   pressButton('Create group');

@@ -48,10 +48,6 @@ async function runWithEachFault({ prepare, write }) {
   return runs;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test('every action that writes has a fault case', async () => {
   const { actions } = await createStoreInPlay();
   const coveredActions = WRITE_CASES.map(({ title }) => title.split(' ')[0]);

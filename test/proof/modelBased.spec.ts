@@ -99,7 +99,6 @@ function relaunchStore({ services }) {
 test.each(SEEDS)(
   `the store, the database and the model agree over ${ACTION_COUNT_PER_SEED} random actions (seed %i)`,
   async (seed) => {
-    jest.useFakeTimers();
     const { getRandomUint32 } = createFakeRandomSource(seed);
     const pickItem = (items) => items[getRandomUint32() % items.length];
     const groups = [];

@@ -47,7 +47,7 @@ export function flushPromises() {
   return act(async () => {});
 }
 
-/** Requires Jest's fake timers, which also drive the fake clock. */
+/** Advances Jest's fake timers, which also drive the fake clock. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -12,10 +12,6 @@ function readAllPages(getPage) {
   return rows;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test('getGroupSummaries lists the most recently updated group first', async () => {
   const store = await createStoreWithGroup({ counters: ['Ana'] });
   addSampleGroup(store, { name: 'Hearts' });

@@ -2,9 +2,6 @@ import { advanceTime, launchOnBoard, tapPlus } from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function tapAnaAt(score) {
   await launchOnBoard({ counters: ['Ana', 'Ben'], scores: [score] });
   tapPlus('Ana');

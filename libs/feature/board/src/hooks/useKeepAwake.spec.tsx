@@ -11,13 +11,11 @@ const sampleGroup = { counters: ['Ana', 'Ben'] };
 const appStateListeners = new Set();
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
 });
-afterEach(() => jest.useRealTimers());
 
 function returnToForeground() {
   act(() => appStateListeners.forEach((listener) => listener('active')));

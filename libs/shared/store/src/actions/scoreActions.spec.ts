@@ -19,10 +19,6 @@ async function createTwoCounterStore(sampleGroup = {}) {
   return { ...store, anaId, benId };
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 describe('tapCounter', () => {
   test('stores each of 100 taps in the same millisecond', async () => {
     const { actions, services, anaId } = await createTwoCounterStore();

@@ -18,9 +18,6 @@ const FIXTURE_TEXT = readBackupFixture();
 const FIXTURE_COUNTER_COUNT = 5;
 const PAINT_DELAY_MS = 50;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function pickFile(services, fileText, buttonName = /^Restore a backup/) {
   services.documentPicker.setPickedFile(fileText);
   pressButton(buttonName);

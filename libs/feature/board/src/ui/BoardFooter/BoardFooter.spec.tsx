@@ -10,9 +10,6 @@ import { screen } from '@testing-library/react-native';
 
 const counters = ['Ana', 'Ben'];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('Undo', () => {
   it('is disabled at the start of a game', async () => {
     await launchOnBoard({ counters });

@@ -10,9 +10,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 const sampleGroup = { counters: ['Ana', 'Ben'], scores: [7, 4] };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe.each([
   ['Edit group', 'Close'],
   ['Add several', 'Close'],

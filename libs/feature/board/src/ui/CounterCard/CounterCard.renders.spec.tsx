@@ -7,9 +7,6 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 const SCORE_AND_BADGE = ['DeltaBadge', 'Text', 'CardScore', 'Text'];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** Ana leads by a wide margin, and has been tapped once. */
 async function launchAfterFirstTap({ counterCount = 4, ...draft } = {}) {
   const otherNames = Array.from(

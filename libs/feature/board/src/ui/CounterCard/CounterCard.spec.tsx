@@ -11,9 +11,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 const counters = ['Ana', 'Ben'];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function getLeaderLabels() {
   return screen
     .queryAllByRole('img', { name: / leads$/ })

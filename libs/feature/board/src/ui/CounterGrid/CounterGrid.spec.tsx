@@ -10,9 +10,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 const counters = ['Ana', 'Ben', 'Cy'];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function getCardNames() {
   return getCardLabels().map((label) => label.split(' score ')[0]);
 }

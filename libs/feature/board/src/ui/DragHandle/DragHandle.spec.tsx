@@ -10,9 +10,6 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 const sampleGroup = { counters: ['Ana', 'Ben'] };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function dragAnaToBottom() {
   const gesture = createGestureController('drag-Ana');
   await act(async () => {

@@ -1,9 +1,6 @@
 import { launchOnBoard, pressButton } from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it("has the group's name as its title", async () => {
   await launchOnBoard({ name: 'Hearts' });
   expect(screen.getByRole('heading', { name: 'Hearts' })).toBeOnTheScreen();

@@ -8,9 +8,6 @@ import { screen } from '@testing-library/react-native';
 
 const counters = ['Ana', 'Ben', 'Cy'];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('is absent without a target score', async () => {
   await launchOnBoard({ counters });
   expect(screen.queryByText(/Playing to|reached/)).toBeNull();

@@ -39,9 +39,6 @@ async function launchOnStoredGroup(sampleGroup = {}) {
   return services;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('a new group', () => {
   it('starts with the name focused', async () => {
     await launchOnGroupList({ name: 'Hearts' });

@@ -30,9 +30,6 @@ function getGroupListQueries(statements) {
   return statements.filter(({ sql }) => /FROM counter_groups ORDER/.test(sql));
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('without groups', () => {
   it('shows the empty state', async () => {
     await launchFivebar();

@@ -16,9 +16,6 @@ async function launchOnGroupMenu() {
   return services;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('Rename edits the group and returns to the list', async () => {
   await launchOnGroupMenu();
 

@@ -55,14 +55,6 @@ function deleteResultRow(name) {
   });
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 describe('Results', () => {
   test('shows the empty state without results', async () => {
     await openHistory([]);

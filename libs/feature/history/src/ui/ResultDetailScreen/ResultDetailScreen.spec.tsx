@@ -49,14 +49,6 @@ async function pressShare() {
   await flushPromises();
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 10, 21, 42) });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 describe('Rankings', () => {
   test('ranks scores 9, 7, 7, 3 as 1, 2, 2, 4, with ties in board order', async () => {
     await openResult({

@@ -20,9 +20,6 @@ function expectSelectedCounter(name) {
   expect(screen.getByRole('heading', { name })).toBeVisible();
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('Apply & next visits each counter once, wrapping from the last to the first', async () => {
   const services = await launchOnBoard({ counters });
   openKeypad('Ben');

@@ -35,14 +35,6 @@ async function openRounds(rounds, group = {}) {
   return services;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 10, 21, 42) });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 describe('Changes', () => {
   test('shows the empty state before the first change', async () => {
     await launchWithRounds([], { tracksRounds: false });

@@ -33,9 +33,6 @@ async function spinToIndex({ randomSource }, index, buttonName = 'Spin') {
   await advanceTime(SPIN_TIMEOUT_MS);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('the slices', () => {
   it("have the counters' colors, in position order", async () => {
     await launchOnWheel();

@@ -25,9 +25,6 @@ function renderOutlet(toast, onDismiss) {
   );
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['without actions', 3000, NOTICE],
   ['with an action', 7000, createUndoNotice(() => {})],
