@@ -1,39 +1,33 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from './support/fixtures';
+import { getButton, getSharedFile, tapButtons } from './support/userSteps';
 
 const FIXTURE_PATH = 'test/fixtures/backup-v1.json';
 
 async function pickBackup(page: Page, filePath: string) {
   const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Restore a backup' }).tap();
+  await tapButtons(page, 'Restore a backup');
   await (await chooserPromise).setFiles(filePath);
-}
-
-function tapRestore(page: Page) {
-  return page.getByRole('button', { name: 'Restore', exact: true }).tap();
 }
 
 test('a backup from Settings restores on the empty Groups list of a fresh install', async ({
   page,
 }) => {
   await openApp(page, { scenario: 'demo' });
-  await page.getByRole('button', { name: 'Settings' }).tap();
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Back up' }).tap();
-  const backupPath = await (await downloadPromise).path();
+  await tapButtons(page, 'Settings');
+  const { path } = await getSharedFile(page, () =>
+    tapButtons(page, /^Back up/),
+  );
 
   await openApp(page, { scenario: 'empty' });
-  await pickBackup(page, backupPath);
-  await tapRestore(page);
+  await pickBackup(page, path);
+  await tapButtons(page, 'Restore');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await page
-    .getByRole('button', { name: /^Rummy/ })
+  await getButton(page, /^Rummy/)
     .first()
     .tap();
 
-  await expect(
-    page.getByRole('button', { name: 'Ben score 210' }),
-  ).toBeVisible();
+  await expect(getButton(page, 'Ben score 210')).toBeVisible();
 });
 
 test('the import waits for a frame with the activity indicator', async ({
@@ -54,7 +48,7 @@ test('the import waits for a frame with the activity indicator', async ({
     return indicatorStates;
   });
 
-  await tapRestore(page);
+  await tapButtons(page, 'Restore');
   await expect(page.getByRole('dialog')).toBeHidden();
 
   expect(await frames.jsonValue()).toContain(true);

@@ -1,10 +1,11 @@
+import { expect, openApp, test } from './support/fixtures';
+import { getCenter } from './support/touchInput';
 import {
   enableCompactLayout,
   getButton,
   getCardNames,
-  getCenter,
-} from './support/board';
-import { expect, openApp, test } from './support/fixtures';
+  tapButtons,
+} from './support/userSteps';
 
 function getScrollOffset(page) {
   return page
@@ -20,8 +21,7 @@ test('dragging a handle stores the new order', async ({ page, touch }) => {
     getButton(page, 'Reorder Chloé'),
     0,
   );
-  await getButton(page, 'Back').tap();
-  await getButton(page, /^Game night/).tap();
+  await tapButtons(page, 'Back', /^Game night/);
 
   await expect
     .poll(() => getCardNames(page))
@@ -69,7 +69,7 @@ test('holding a card at the bottom edge scrolls it to the end', async ({
   touch,
 }) => {
   await openApp(page, { scenario: 'counters-12' });
-  const { x } = await getCenter(page, 'Reorder Ana');
+  const { x } = await getCenter(getButton(page, 'Reorder Ana'));
 
   await touch.press(getButton(page, 'Reorder Ana'));
   await touch.moveTo({ x, y: 800 });
@@ -123,11 +123,10 @@ test('four fast taps under auto-sort all score for one counter', async ({
   await page.clock.install();
   await openApp(page, { scenario: 'counters-2' });
   for (const quickValue of [5, 10]) {
-    await getButton(page, /^Ben score/).tap();
-    await getButton(page, `Quick value ${quickValue}`).tap();
+    await tapButtons(page, /^Ben score/, `Quick value ${quickValue}`);
   }
-  await getButton(page, 'Sort: manual').tap();
-  const plusCenter = await getCenter(page, 'Add 1 to Ben');
+  await tapButtons(page, 'Sort: manual');
+  const plusCenter = await getCenter(getButton(page, 'Add 1 to Ben'));
 
   // Ben starts 1 behind Ana. The paused clock makes the taps 300 ms apart on any machine.
   await page.clock.pauseAt(Date.now() + 60_000);

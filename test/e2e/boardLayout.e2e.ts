@@ -1,5 +1,12 @@
-import { enableCompactLayout, getButton, getCenter } from './support/board';
 import { expect, getDeviceState, openApp, test } from './support/fixtures';
+import { getCenter } from './support/touchInput';
+import {
+  enableCompactLayout,
+  fillField,
+  getButton,
+  resetAll,
+  tapButtons,
+} from './support/userSteps';
 
 test.describe('on a 320 pt screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
@@ -43,9 +50,7 @@ test('a toast appears below the cards without moving them', async ({
   const plusButton = getButton(page, 'Add 1 to Dev');
   const plusBox = await plusButton.boundingBox();
 
-  await getButton(page, 'Menu').tap();
-  await getButton(page, 'Reset all').tap();
-  await getButton(page, 'Save & reset').tap();
+  await resetAll(page);
 
   const toastBox = await page.getByRole('alert').boundingBox();
   expect(toastBox.y).toBeGreaterThanOrEqual(plusBox.y + plusBox.height);
@@ -54,22 +59,21 @@ test('a toast appears below the cards without moving them', async ({
 
 test('reaching the target score moves no card', async ({ page }) => {
   await openApp(page, { scenario: 'demo' });
-  await getButton(page, /^Hearts/).tap();
-  const plusCenter = await getCenter(page, 'Add 1 to Dev');
+  await tapButtons(page, /^Hearts/);
+  const plusCenter = await getCenter(getButton(page, 'Add 1 to Dev'));
 
-  await getButton(page, /^Dev score/).tap();
-  await getButton(page, 'Quick value 50').tap();
+  await tapButtons(page, /^Dev score/, 'Quick value 50');
 
   await expect(page.getByText('Dev reached 100').first()).toBeVisible();
-  expect(await getCenter(page, 'Add 1 to Dev')).toEqual(plusCenter);
+  expect(await getCenter(getButton(page, 'Add 1 to Dev'))).toEqual(plusCenter);
 });
 
 test('a new counter scrolls into view on a long board', async ({ page }) => {
   await openApp(page, { scenario: 'counters-30' });
 
-  await getButton(page, 'Add a counter').tap();
-  await page.getByLabel('Counter name').fill('Newcomer');
-  await getButton(page, 'Save').tap();
+  await tapButtons(page, 'Add a counter');
+  await fillField(page, 'Counter name', 'Newcomer');
+  await tapButtons(page, 'Save');
 
   await expect(getButton(page, 'Newcomer score 0')).toBeInViewport();
 });
@@ -83,7 +87,7 @@ test('with Reduce Motion a clamp flashes the score and moves nothing', async ({
   await openApp(page, { scenario: 'extremes' });
   const name = 'Maximiliana Wolfeschlegelstein';
   const card = page.getByTestId(`card-${name}`);
-  const plusCenter = await getCenter(page, `Add 1 to ${name}`);
+  const plusCenter = await getCenter(getButton(page, `Add 1 to ${name}`));
   const cardBox = await card.boundingBox();
 
   await page.clock.pauseAt(Date.now() + 60_000);
@@ -95,4 +99,27 @@ test('with Reduce Motion a clamp flashes the score and moves nothing', async ({
 
   await expect(card.getByTestId('card-score')).not.toHaveCSS('opacity', '1');
   expect(await card.boundingBox()).toEqual(cardBox);
+});
+
+test('in a right-to-left layout the minus stays left of the digits', async ({
+  page,
+}) => {
+  await openApp(page, { scenario: 'counters-2', dir: 'rtl' });
+
+  const [minusX, digitX] = await getButton(page, 'Ben score −5').evaluate(
+    (score) => {
+      const textNode = document
+        .createTreeWalker(score, NodeFilter.SHOW_TEXT)
+        .nextNode();
+      return ['−', '5'].map((character) => {
+        const index = textNode.textContent.indexOf(character);
+        const range = document.createRange();
+        range.setStart(textNode, index);
+        range.setEnd(textNode, index + 1);
+        return range.getBoundingClientRect().x;
+      });
+    },
+  );
+
+  expect(minusX).toBeLessThan(digitX);
 });

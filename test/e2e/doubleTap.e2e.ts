@@ -1,4 +1,5 @@
 import { expect, openApp, test } from './support/fixtures';
+import { getStableBox } from './support/touchInput';
 import {
   expectScores,
   fillField,
@@ -15,8 +16,7 @@ const SCORES = { Ana: 11, Ben: '−5', Chloé: 32, Dev: 16 };
  */
 async function doubleTapButton({ page, touch }, name) {
   const button = getButton(page, name);
-  await button.tap({ trial: true });
-  const { x, y, width, height } = await button.boundingBox();
+  const { x, y, width, height } = await getStableBox(button);
   const point = { x: x + width - 16, y: y + height / 2 };
 
   await page.clock.pauseAt(Date.now() + 600_000);
@@ -28,7 +28,8 @@ async function doubleTapButton({ page, touch }, name) {
 }
 
 async function expectUncoveredBoard(page, scores) {
-  await getButton(page, 'Menu').tap({ trial: true, timeout: 10_000 });
+  // Waits until the board takes touches again.
+  await getStableBox(getButton(page, 'Menu'));
   await expectScores(page, scores);
 }
 

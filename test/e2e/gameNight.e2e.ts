@@ -7,9 +7,11 @@ import {
   expectScores,
   fillField,
   getButton,
+  getScoreButtons,
   selectOption,
   tapButtons,
   tapDigits,
+  toggleSwitch,
 } from './support/userSteps';
 
 const PLAYER_NAMES = ['Ana', 'Ben', 'Cy', 'Dev'];
@@ -40,7 +42,7 @@ test('Rummy to 500 over three rounds, with a wrong entry corrected', async ({
 }) => {
   await createGroup(page, 'Rummy', async () => {
     await fillField(page, 'Target score', '500');
-    await page.getByRole('switch', { name: 'Track rounds' }).tap();
+    await toggleSwitch(page, 'Track rounds');
   });
   await addCounters(page, ['Ana', 'Ben']);
   await enterHand(page, [150, 52]);
@@ -116,7 +118,7 @@ test('a quiz with 30 pasted teams', async ({ page }) => {
   await tapButtons(page, 'Save');
   await enterHand(page, [3, 9, 5]);
   await tapButtons(page, 'Sort: manual');
-  await expect(getButton(page, / score /).first()).toHaveAccessibleName(
+  await expect(getScoreButtons(page).first()).toHaveAccessibleName(
     'Team 2 score 9',
   );
 

@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from './support/fixtures';
+import { fillField, getButton, tapButtons } from './support/userSteps';
 
 const ROW_SWIPE = { deltaX: -170, pauseMs: 200 };
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name });
-}
-
 function getGroupRow(page: Page, groupName: string) {
-  return page.getByRole('button', { name: new RegExp(`^${groupName}, `) });
+  return getButton(page, new RegExp(`^${groupName}, `));
 }
 
 test.describe('the Groups list', () => {
@@ -16,17 +13,16 @@ test.describe('the Groups list', () => {
 
   test('a swipe offers Rename', async ({ page, touch }) => {
     await touch.swipe(getGroupRow(page, 'Pub quiz'), ROW_SWIPE);
-    await getButton(page, 'Rename').tap();
-    await page.getByLabel('Group name').fill('Trivia');
-    await getButton(page, 'Save').tap();
+    await tapButtons(page, 'Rename');
+    await fillField(page, 'Group name', 'Trivia');
+    await tapButtons(page, 'Save');
 
     await expect(getGroupRow(page, 'Trivia')).toBeVisible();
   });
 
   test('a swipe offers Delete', async ({ page, touch }) => {
     await touch.swipe(getGroupRow(page, 'Pub quiz'), ROW_SWIPE);
-    await page.getByRole('button', { name: 'Delete', exact: true }).tap();
-    await getButton(page, 'Delete group').tap();
+    await tapButtons(page, 'Delete', 'Delete group');
 
     await expect(getGroupRow(page, 'Rummy')).toBeVisible();
     await expect(getGroupRow(page, 'Pub quiz')).toHaveCount(0);
@@ -39,7 +35,7 @@ test.describe('the Groups list', () => {
     await menu.waitFor();
     await touch.release();
 
-    await getButton(page, 'Duplicate group').tap();
+    await tapButtons(page, 'Duplicate group');
     await expect(
       page.getByRole('heading', { name: 'Pub quiz copy' }),
     ).toBeVisible();
@@ -51,9 +47,9 @@ test('expanding Game rules in landscape scrolls its fields into view', async ({
 }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await openApp(page, { scenario: 'empty' });
-  await getButton(page, 'Create group').tap();
+  await tapButtons(page, 'Create group');
 
-  await getButton(page, 'Game rules').tap();
+  await tapButtons(page, /^Game rules/);
 
   await expect(page.getByLabel('Target score')).toBeInViewport({ ratio: 0.9 });
 });

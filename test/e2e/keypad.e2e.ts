@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, openApp, test } from './support/fixtures';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { getCenter } from './support/touchInput';
+import { getButton, getScoreButtons, tapButtons } from './support/userSteps';
 
 async function openKeypad(page: Page, scenario: string) {
   await openApp(page, { scenario });
-  await getButton(page, / score /)
-    .first()
-    .tap();
+  await getScoreButtons(page).first().tap();
 }
 
 for (const viewport of [
@@ -39,12 +36,10 @@ test('swiping the chips reaches the twelfth at 320 × 568', async ({
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openKeypad(page, 'extremes');
-  const firstChip = getButton(page, 'Quick value 1');
-  await firstChip.tap({ trial: true });
-  const { y, height } = await firstChip.boundingBox();
+  const { y } = await getCenter(getButton(page, 'Quick value 1'));
 
   await expect(async () => {
-    await touch.swipe({ x: 240, y: y + height / 2 }, { deltaX: -220 });
+    await touch.swipe({ x: 240, y }, { deltaX: -220 });
     await expect(getButton(page, 'Quick value 9999')).toBeInViewport({
       ratio: 0.9,
       timeout: 200,
@@ -57,9 +52,9 @@ test('dragging a quick value by its handle reorders the chips', async ({
   touch,
 }) => {
   await openKeypad(page, 'counters-2');
-  await getButton(page, 'Edit chips').tap();
+  await tapButtons(page, 'Edit chips');
   await touch.drag(getButton(page, 'Reorder 5'), getButton(page, 'Reorder 25'));
-  await getButton(page, 'Close').tap();
+  await tapButtons(page, 'Close');
   await expect(getButton(page, /^Quick value/)).toHaveText([
     '+10',
     '+25',

@@ -1,4 +1,11 @@
 import { expect, getDeviceState, openApp, test } from './support/fixtures';
+import {
+  addCounters,
+  createGroup,
+  expectScores,
+  getButton,
+  tapButtons,
+} from './support/userSteps';
 
 test('the app fills the viewport of a phone', async ({ page }) => {
   await openApp(page);
@@ -26,6 +33,21 @@ test('a scenario writes nothing to browser storage', async ({
 }) => {
   await openApp(page, { scenario: 'empty' });
   expect((await context.storageState({ indexedDB: true })).origins).toEqual([]);
+});
+
+test('the demo scenario leaves the saved data untouched', async ({ page }) => {
+  await openApp(page);
+  await createGroup(page, 'Canasta');
+  await addCounters(page, ['Zoe']);
+  await tapButtons(page, 'Add 1 to Zoe');
+
+  await openApp(page, { scenario: 'demo' });
+  await tapButtons(page, /^Rummy/, 'Add 1 to Ana');
+
+  await openApp(page);
+  await expectScores(page, { Zoe: 1 });
+  await tapButtons(page, 'Back');
+  await expect(getButton(page, /, updated /)).toHaveText([/Canasta/]);
 });
 
 test('an unknown scenario is reported with the available names', async ({

@@ -1,4 +1,5 @@
 import { expect, openApp, test } from './support/fixtures';
+import { getButton, tapButtons } from './support/userSteps';
 
 async function getCenterY(locator) {
   const { y, height } = await locator.boundingBox();
@@ -6,14 +7,12 @@ async function getCenterY(locator) {
 }
 
 function getCell(page, name, round) {
-  return page.getByRole('button', {
-    name: new RegExp(`^${name}, round ${round}:`),
-  });
+  return getButton(page, new RegExp(`^${name}, round ${round}:`));
 }
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { scenario: 'long-game' });
-  await page.getByRole('button', { name: 'Round 50' }).tap();
+  await tapButtons(page, 'Round 50');
 });
 
 test('the rounds table opens on the current round', async ({ page }) => {
@@ -21,7 +20,7 @@ test('the rounds table opens on the current round', async ({ page }) => {
 });
 
 test('Next round scrolls to the new row', async ({ page }) => {
-  await page.getByRole('button', { name: 'Next round' }).tap();
+  await tapButtons(page, 'Next round');
   await expect(getCell(page, 'Ana', 51)).toBeInViewport({ ratio: 0.9 });
 });
 

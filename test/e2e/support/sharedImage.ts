@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { getSharedFile, tapButtons } from './userSteps';
 
 const CHANNEL_COUNT = 4;
 
 /** Taps Share and decodes the PNG that the preview downloads. */
 export async function shareImage(page: Page) {
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share' }).tap();
-  const download = await downloadEvent;
-  const image = sharp(await download.path());
+  const { path } = await getSharedFile(page, () => tapButtons(page, 'Share'));
+  const image = sharp(path);
   const { format } = await image.metadata();
   const { isOpaque } = await image.stats();
   const { data, info } = await image
@@ -34,6 +33,10 @@ export async function shareImage(page: Page) {
     return [...coordinates].sort((first, second) => first - second);
   }
 
+  function getColorWidth(colorHex: string) {
+    return findColorCoordinates('x', [colorHex]).length;
+  }
+
   /** Returns the number of shapes in the colors that are apart from each other along `axis`. */
   function countColorBands(axis: 'x' | 'y', colorHexes: readonly string[]) {
     const coordinates = new Set(findColorCoordinates(axis, colorHexes));
@@ -43,12 +46,11 @@ export async function shareImage(page: Page) {
   }
 
   return {
-    fileName: download.suggestedFilename(),
     format,
     isOpaque,
     width,
-    height,
     findColorCoordinates,
+    getColorWidth,
     countColorBands,
   };
 }

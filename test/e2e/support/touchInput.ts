@@ -8,17 +8,32 @@ interface Point {
 /** A point in the viewport, or the center of an element. */
 type Target = Locator | Point;
 
-const FRAME_MS = 16;
 const LONG_PRESS_MS = 800;
 
-async function getPoint(target: Target): Promise<Point> {
-  if ('x' in target) {
-    return target;
-  }
-  // A trial tap waits until the element is visible, stable and not covered.
-  await target.tap({ trial: true });
-  const { x, y, width, height } = await target.boundingBox();
+/** Returns the element's bounding box once it is visible, stable and not covered. */
+export async function getStableBox(locator: Locator) {
+  await locator.tap({ trial: true });
+  return locator.boundingBox();
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const { x, y, width, height } = await getStableBox(locator);
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function getPoint(target: Target): Promise<Point> {
+  return 'x' in target ? target : getCenter(target);
+}
+
+/** Waits on the page's event loop, so the app's shorter timers have fired however slow it runs. */
+function waitInPage(page: Page, durationMs: number) {
+  return page.evaluate(
+    (timeoutMs) =>
+      new Promise((resolve) =>
+        setTimeout(() => requestAnimationFrame(resolve), timeoutMs),
+      ),
+    durationMs,
+  );
 }
 
 /** Sends touch events through the DevTools protocol, so they scroll and cancel as real ones do. */
@@ -45,7 +60,7 @@ export async function createTouchInput(page: Page) {
         type: 'touchMove',
         touchPoints: [position],
       });
-      await page.waitForTimeout(FRAME_MS);
+      await waitInPage(page, 0);
     }
   }
 
@@ -66,23 +81,23 @@ export async function createTouchInput(page: Page) {
     },
     async hold(target: Target, durationMs = LONG_PRESS_MS) {
       await press(target);
-      await page.waitForTimeout(durationMs);
+      await waitInPage(page, durationMs);
       await release();
     },
     /** Pauses for `pauseMs` after pressing and before releasing. */
     async drag(source: Target, destination: Target, pauseMs = 400) {
       const end = await getPoint(destination);
       await press(source);
-      await page.waitForTimeout(pauseMs);
+      await waitInPage(page, pauseMs);
       await moveTo(end);
-      await page.waitForTimeout(pauseMs);
+      await waitInPage(page, pauseMs);
       await release();
     },
     /** `pauseMs` before releasing avoids a fling. Chromium sends no click for a tap that stops one. */
     async swipe(target: Target, { deltaX = 0, deltaY = 0, pauseMs = 0 }) {
       await press(target);
       await moveTo({ x: position.x + deltaX, y: position.y + deltaY }, 8);
-      if (pauseMs > 0) await page.waitForTimeout(pauseMs);
+      await waitInPage(page, pauseMs);
       await release();
     },
   };

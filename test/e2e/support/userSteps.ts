@@ -1,8 +1,12 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect } from './fixtures';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+export function getScoreButtons(page: Page) {
+  return getButton(page, / score −?[\d,]+$/);
 }
 
 /** Taps each named button in turn. */
@@ -12,6 +16,10 @@ export async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
 
 export function selectOption(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).first().tap();
+}
+
+export function toggleSwitch(page: Page, name: string) {
+  return page.getByRole('switch', { name }).tap();
 }
 
 export function fillField(page: Page, name: string, text: string) {
@@ -44,15 +52,24 @@ export async function addCounters(page: Page, names: string[]) {
   }
 }
 
+export function resetAll(page: Page) {
+  return tapButtons(page, 'Menu', 'Reset all', 'Save & reset');
+}
+
+/** Starts and ends on the board of the group whose row matches groupName. */
+export async function enableCompactLayout(page: Page, groupName: RegExp) {
+  await tapButtons(page, 'Back', 'Settings');
+  await toggleSwitch(page, 'Compact layout');
+  await tapButtons(page, 'Back', groupName);
+}
+
 export function tapDigits(page: Page, amount: number) {
   return tapButtons(page, ...String(amount));
 }
 
 /** Adds one amount per counter in one Keypad sheet, starting with the first card. */
 export async function enterHand(page: Page, amounts: number[]) {
-  await getButton(page, / score /)
-    .first()
-    .tap();
+  await getScoreButtons(page).first().tap();
   for (const [index, amount] of amounts.entries()) {
     await tapDigits(page, amount);
     await tapButtons(
@@ -62,22 +79,34 @@ export async function enterHand(page: Page, amounts: number[]) {
   }
 }
 
-/** Waits until the elements' accessible names, from top to bottom of the screen, are labels. */
-async function expectLabels(locator, labels: string[]) {
-  const getLabels = () =>
-    locator.evaluateAll((elements) =>
-      elements
-        .map((element) => ({
-          label: element.ariaLabel,
-          box: element.getBoundingClientRect(),
-        }))
-        .sort(
-          (first, second) =>
-            first.box.y - second.box.y || first.box.x - second.box.x,
-        )
-        .map(({ label }) => label),
-    );
-  await expect.poll(getLabels).toEqual(labels);
+/** Returns the elements' accessible names in reading order, which may differ from DOM order. */
+function getLabelsInReadingOrder(locator: Locator) {
+  return locator.evaluateAll((elements) =>
+    elements
+      .map((element) => {
+        const { x, y, height } = element.getBoundingClientRect();
+        return { label: element.ariaLabel, x, centerY: y + height / 2 };
+      })
+      // Elements whose centers are under 5 px apart vertically share a row.
+      .sort(
+        (first, second) =>
+          Math.round((first.centerY - second.centerY) / 10) ||
+          first.x - second.x,
+      )
+      .map(({ label }) => label),
+  );
+}
+
+function expectLabels(locator: Locator, expectedLabels: string[]) {
+  return expect
+    .poll(() => getLabelsInReadingOrder(locator))
+    .toEqual(expectedLabels);
+}
+
+/** Returns the names on the mounted cards, in reading order. */
+export async function getCardNames(page: Page) {
+  const labels = await getLabelsInReadingOrder(getScoreButtons(page));
+  return labels.map((label) => label.split(' score ')[0]);
 }
 
 /** scores maps each counter's name to its displayed score, in display order. */
@@ -86,7 +115,7 @@ export function expectScores(
   scores: Record<string, number | string>,
 ) {
   return expectLabels(
-    getButton(page, / score /),
+    getScoreButtons(page),
     Object.entries(scores).map(([name, score]) => `${name} score ${score}`),
   );
 }
