@@ -12,23 +12,23 @@ export function useKeepAwake(): void {
   useEffect(() => {
     if (!isEnabled || !isBoardVisible) return;
 
-    // Neither call awaits the other: the native module runs them in the order they are issued.
-    const acquireWakeLock = () => {
-      keepAwake.acquireWakeLock().catch((error: unknown) => {
-        logger.logError('Wake lock acquisition failed', error);
-      });
+    // No call awaits another: the native module runs them in the order they are issued.
+    const callKeepAwake = async (methodName: keyof typeof keepAwake) => {
+      try {
+        await keepAwake[methodName]();
+      } catch (error) {
+        logger.logError(`${methodName} failed`, error);
+      }
     };
-    acquireWakeLock();
+    void callKeepAwake('acquireWakeLock');
     // Android may recreate the activity in the background, and the new window has no lock.
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') acquireWakeLock();
+      if (status === 'active') void callKeepAwake('acquireWakeLock');
     });
 
     return () => {
       subscription.remove();
-      keepAwake.releaseWakeLock().catch((error: unknown) => {
-        logger.logError('Wake lock release failed', error);
-      });
+      void callKeepAwake('releaseWakeLock');
     };
   }, [isEnabled, isBoardVisible, keepAwake, logger]);
 }
