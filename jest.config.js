@@ -37,5 +37,5 @@ module.exports = {
     '<rootDir>/test/setup/failOnConsole.ts',
   ],
   // React Native loads modules lazily, so with a cold cache the first render waits for Babel.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

@@ -18,14 +18,14 @@ beforeEach(() => {
   executeSql('CREATE TABLE parents (id INTEGER PRIMARY KEY)');
 });
 
-it('replays a committed transaction', () => {
+test('replays a committed transaction', () => {
   executeSql('BEGIN IMMEDIATE');
   executeSql('INSERT INTO parents VALUES (?)', [7]);
   executeSql('COMMIT');
   expect(queryReplayedDatabase('SELECT id FROM parents')).toEqual([{ id: 7 }]);
 });
 
-it('omits a rolled-back transaction', () => {
+test('omits a rolled-back transaction', () => {
   executeSql('BEGIN');
   executeSql('INSERT INTO parents VALUES (1)');
   executeSql('ROLLBACK');
@@ -33,20 +33,20 @@ it('omits a rolled-back transaction', () => {
   expect(queryReplayedDatabase('SELECT id FROM parents')).toEqual([{ id: 2 }]);
 });
 
-it('reports no commit for a read', () => {
+test('reports no commit for a read', () => {
   commits = [];
   executeSql('WITH ids AS (SELECT id FROM parents) SELECT * FROM ids');
   expect(commits).toEqual([]);
 });
 
-it('replays the schema version', () => {
+test('replays the schema version', () => {
   executeSql('PRAGMA user_version = 3');
   expect(queryReplayedDatabase('PRAGMA user_version')).toEqual([
     { user_version: 3 },
   ]);
 });
 
-it('replays a cascading delete', () => {
+test('replays a cascading delete', () => {
   executeSql('PRAGMA foreign_keys = ON');
   executeSql(
     'CREATE TABLE children (parent_id REFERENCES parents ON DELETE CASCADE)',

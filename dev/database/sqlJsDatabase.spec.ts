@@ -11,30 +11,30 @@ beforeEach(() => {
 });
 
 describe('statements', () => {
-  it('rejects two statements without running either', () => {
+  test('rejects two statements without running either', () => {
     expect(() =>
       executeSql('INSERT INTO samples VALUES (1); SELECT 1'),
     ).toThrow('only the first statement');
     expect(executeSql('SELECT * FROM samples')).toEqual([]);
   });
 
-  it('accepts a semicolon in a literal and a trailing comment', () => {
+  test('accepts a semicolon in a literal and a trailing comment', () => {
     expect(executeSql(`SELECT ';"' AS text; -- comment`)).toEqual([
       { text: ';"' },
     ]);
   });
 
-  it.each(['', '-- comment'])('rejects the empty statement %j', (sql) => {
+  test.each(['', '-- comment'])('rejects the empty statement %j', (sql) => {
     expect(() => executeSql(sql)).toThrow('Nothing to prepare');
   });
 
-  it('rejects a double-quoted literal', () => {
+  test('rejects a double-quoted literal', () => {
     expect(() => executeSql('SELECT "text"')).toThrow('single quotes');
   });
 });
 
 describe('parameters', () => {
-  it.each([
+  test.each([
     [7, 'integer'],
     [1_800_000_000_001, 'integer'],
     [1.5, 'real'],
@@ -45,37 +45,37 @@ describe('parameters', () => {
     expect(executeSql('SELECT typeof(?) AS type', [value])).toEqual([{ type }]);
   });
 
-  it('round-trips a millisecond timestamp through a STRICT INTEGER column', () => {
+  test('round-trips a millisecond timestamp through a STRICT INTEGER column', () => {
     executeSql('INSERT INTO samples VALUES (?)', [1_800_000_000_001]);
     expect(executeSql('SELECT * FROM samples')).toEqual([
       { value: 1_800_000_000_001 },
     ]);
   });
 
-  it.each([undefined, new Date(0), BigInt(1)])('rejects %s', (value) => {
+  test.each([undefined, new Date(0), BigInt(1)])('rejects %s', (value) => {
     expect(() => executeSql('SELECT ?', [value])).toThrow(
       'Unsupported SQL parameter: index=0',
     );
   });
 
-  it('round-trips emoji', () => {
+  test('round-trips emoji', () => {
     expect(executeSql('SELECT ? AS text', ['👨‍👩‍👧‍👦'])).toEqual([{ text: '👨‍👩‍👧‍👦' }]);
   });
 
-  it('reads text up to the first NUL', () => {
+  test('reads text up to the first NUL', () => {
     expect(executeSql('SELECT ? AS text', ['a\0b'])).toEqual([{ text: 'a' }]);
   });
 });
 
 describe('openConnection', () => {
-  it('starts with foreign keys off', () => {
+  test('starts with foreign keys off', () => {
     executeSql('PRAGMA foreign_keys = ON');
     expect(database.openConnection().executeSql('PRAGMA foreign_keys')).toEqual(
       [{ foreign_keys: 0 }],
     );
   });
 
-  it('keeps committed rows and discards an open transaction', () => {
+  test('keeps committed rows and discards an open transaction', () => {
     executeSql('INSERT INTO samples VALUES (1)');
     executeSql('BEGIN');
     executeSql('INSERT INTO samples VALUES (2)');
@@ -86,7 +86,7 @@ describe('openConnection', () => {
 });
 
 describe('exportBytes', () => {
-  it('includes rows written in WAL mode', () => {
+  test('includes rows written in WAL mode', () => {
     executeSql('PRAGMA journal_mode = WAL');
     executeSql('INSERT INTO samples VALUES (1)');
     const copy = createSqlJsDatabase(getSqlJs(), database.exportBytes());
@@ -95,7 +95,7 @@ describe('exportBytes', () => {
     ]);
   });
 
-  it('leaves foreign keys on', () => {
+  test('leaves foreign keys on', () => {
     executeSql('PRAGMA foreign_keys = ON');
     database.exportBytes();
     expect(executeSql('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);

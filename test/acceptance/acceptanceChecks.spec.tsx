@@ -4,34 +4,33 @@ import { CAPTURED_PNG_BASE64 } from '../fakes';
 import {
   addSampleGroup,
   advanceTime,
+  fillField,
   flushPromises,
+  getAccessibleNames,
+  getButton,
+  getCardLabels,
   launchFivebar,
   launchOnBoard,
   launchWithData,
   pressButton,
+  queryButton,
   relaunchFivebar,
+  selectBoardMenuRow,
+  selectOption,
+  tapPlus,
+  toggleSwitch,
 } from '../support';
-
-const getButton = (name) => screen.getByRole('button', { name });
-
-const selectOption = (name) =>
-  fireEvent.press(screen.getByRole('radio', { name }));
-
-const getScoreLabels = () =>
-  screen
-    .getAllByRole('button', { name: / score / })
-    .map(({ props }) => props['aria-label']);
 
 function addCounter(name) {
   pressButton('Add a counter');
-  fireEvent.changeText(screen.getByLabelText('Counter name'), name);
+  fillField('Counter name', name);
   pressButton('Save');
 }
 
 test('1. a new group is listed with 0 counters', async () => {
   await launchFivebar();
   pressButton('Create group');
-  fireEvent.changeText(screen.getByLabelText('Group name'), 'Rummy');
+  fillField('Group name', 'Rummy');
   pressButton('Save');
   pressButton('Back');
   expect(getButton(/^Rummy/)).toHaveTextContent(/0 counters/);
@@ -41,8 +40,8 @@ test('2. three taps on + give Ana 3 and leave Ben at 0', async () => {
   await launchOnBoard();
   addCounter('Ana');
   addCounter('Ben');
-  for (let index = 0; index < 3; index++) pressButton('Add 1 to Ana');
-  expect(getScoreLabels()).toEqual(['Ana score 3', 'Ben score 0']);
+  tapPlus('Ana', 3);
+  expect(getCardLabels()).toEqual(['Ana score 3', 'Ben score 0']);
 });
 
 test('3. Set mode applies −15', async () => {
@@ -57,15 +56,15 @@ test('4. the 25 chip adds 25 and closes the sheet', async () => {
   await launchOnBoard({ counters: ['Ana'], scores: [3] });
   pressButton('Ana score 3');
   pressButton('Quick value 25');
-  expect(getScoreLabels()).toEqual(['Ana score 28']);
-  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+  expect(getCardLabels()).toEqual(['Ana score 28']);
+  expect(queryButton('Apply')).toBeNull();
 });
 
 test('5. low to high keeps tied counters in their relative order', async () => {
   await launchOnBoard({ counters: ['Ana', 'Ben', 'Cy'], scores: [20, 10, 20] });
   pressButton('Sort: manual');
   pressButton('Sort: high to low');
-  expect(getScoreLabels()).toEqual([
+  expect(getCardLabels()).toEqual([
     'Ben score 10',
     'Ana score 20',
     'Cy score 20',
@@ -74,21 +73,19 @@ test('5. low to high keeps tied counters in their relative order', async () => {
 
 test('6. a confirmed Reset all zeroes the scores and saves their ranking', async () => {
   await launchOnBoard({ counters: ['Ana', 'Ben'], scores: [4, 7] });
-  pressButton('Menu');
-  pressButton('Reset all');
+  selectBoardMenuRow('Reset all');
   expect(
     screen.getByText('Save scores to history and reset to 0?'),
   ).toBeOnTheScreen();
   pressButton('Save & reset');
-  expect(getScoreLabels()).toEqual(['Ana score 0', 'Ben score 0']);
+  expect(getCardLabels()).toEqual(['Ana score 0', 'Ben score 0']);
 
   pressButton('History');
   pressButton(/^Ben/);
-  expect(
-    screen
-      .getAllByLabelText(/^Rank \d/)
-      .map(({ props }) => props['aria-label']),
-  ).toEqual(['Rank 1, Ben, 7', 'Rank 2, Ana, 4']);
+  expect(getAccessibleNames('listitem')).toEqual([
+    'Rank 1, Ben, 7',
+    'Rank 2, Ana, 4',
+  ]);
 });
 
 test('7. without confirmations, Reset counter acts at once and saves nothing', async () => {
@@ -98,7 +95,7 @@ test('7. without confirmations, Reset counter acts at once and saves nothing', a
   );
   pressButton('Edit Ana');
   pressButton('Reset counter');
-  expect(getScoreLabels()).toEqual(['Ana score 0']);
+  expect(getCardLabels()).toEqual(['Ana score 0']);
 
   pressButton('History');
   expect(screen.getByText('No saved results yet.')).toBeOnTheScreen();
@@ -120,7 +117,7 @@ test('8. each group shows only its own counters and history', async () => {
   ]) {
     pressButton('Back');
     pressButton(groupName);
-    expect(getScoreLabels()).toEqual([`${ownName} score 0`]);
+    expect(getCardLabels()).toEqual([`${ownName} score 0`]);
     pressButton('History');
     expect(screen.getByText(ownName)).toBeOnTheScreen();
     expect(screen.queryByText(otherName)).toBeNull();
@@ -159,8 +156,7 @@ test('10. Share on the chart opens the share sheet with its PNG', async () => {
 
 test('11. an exported name with a comma is one cell', async () => {
   const { fileSharing } = await launchOnBoard({ counters: ['Team, A'] });
-  pressButton('Menu');
-  pressButton('Export CSV');
+  selectBoardMenuRow('Export CSV');
   await advanceTime(1000);
   const [{ content }] = fileSharing.sharedFiles;
   expect(content[0]).toBe('\uFEFF');
@@ -181,11 +177,11 @@ test('12. a relaunch restores scores, theme and layout', async () => {
   fireEvent.press(
     within(screen.getByLabelText('Theme')).getByRole('radio', { name: 'Dark' }),
   );
-  fireEvent.press(screen.getByRole('switch', { name: 'Compact layout' }));
+  toggleSwitch('Compact layout');
   await flushPromises();
 
   const { systemAppearance } = await relaunchFivebar(services);
-  expect(getScoreLabels()).toEqual(['Ana score 1', 'Ben score 0']);
+  expect(getCardLabels()).toEqual(['Ana score 1', 'Ben score 0']);
   expect(systemAppearance.colorScheme).toBe('dark');
   pressButton('Back');
   pressButton('Settings');

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import {
   createBackupText,
   createTestStore,
-  replaceFixtureValue,
   readBackupFixture,
   readStoredTables,
+  replaceFixtureValue,
   restoreBackupText,
 } from '../support';
 

@@ -6,17 +6,17 @@ import {
 } from '.';
 
 describe('fake random source', () => {
-  it('creates version 4 UUIDs', () => {
+  test('creates version 4 UUIDs', () => {
     expect(version(createFakeServices().randomSource.createUuid())).toBe(4);
   });
 
-  it('repeats its sequence for the same seed', () => {
+  test('repeats its sequence for the same seed', () => {
     expect(createFakeRandomSource(1).getRandomUint32()).toBe(
       createFakeRandomSource(1).getRandomUint32(),
     );
   });
 
-  it('creates different UUIDs in two unseeded sources', () => {
+  test('creates different UUIDs in two unseeded sources', () => {
     expect(createFakeRandomSource().createUuid()).not.toBe(
       createFakeRandomSource().createUuid(),
     );
@@ -24,7 +24,7 @@ describe('fake random source', () => {
 });
 
 describe('fake database', () => {
-  it('records the statements that follow recordStatements', () => {
+  test('records the statements that follow recordStatements', () => {
     const database = createFakeDatabase();
     const connection = database.openConnection();
     connection.executeSql('SELECT 1');
@@ -33,7 +33,7 @@ describe('fake database', () => {
     expect(statements).toEqual([{ sql: 'SELECT ?', parameters: [2] }]);
   });
 
-  it('fails matching statements until the fault is removed', () => {
+  test('fails matching statements until the fault is removed', () => {
     const database = createFakeDatabase();
     const connection = database.openConnection();
     const removeFault = database.failStatements(/^SELECT/);

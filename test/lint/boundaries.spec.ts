@@ -55,10 +55,10 @@ beforeAll(() => {
   ruleIdsByCase = JSON.parse(output.toString());
 });
 
-it.each(VIOLATIONS)('%s may not %s', (directory, code, ruleId) => {
+test.each(VIOLATIONS)('%s may not %s', (directory, code, ruleId) => {
   expect(ruleIdsByCase[directory][code]).toEqual([ruleId]);
 });
 
-it.each(ALLOWED_IMPORTS)('%s may %s', (directory, code) => {
+test.each(ALLOWED_IMPORTS)('%s may %s', (directory, code) => {
   expect(ruleIdsByCase[directory][code]).toEqual([]);
 });

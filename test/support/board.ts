@@ -1,11 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { pressButton } from './renderFivebar';
+import { getAccessibleNames, pressButton } from './controls';
 
 /** Returns the mounted cards in display order, each as "Ana score 3". */
 export function getCardLabels() {
-  return screen
-    .queryAllByRole('button', { name: / score −?[\d,]+$/ })
-    .map(({ props }) => props['aria-label']);
+  return getAccessibleNames('button', { name: / score −?[\d,]+$/ });
 }
 
 export function tapPlus(counterName, tapCount = 1) {
@@ -17,4 +14,13 @@ export function tapPlus(counterName, tapCount = 1) {
 export function selectBoardMenuRow(label) {
   pressButton('Menu');
   pressButton(label);
+}
+
+/** Opens the Keypad from the board's card of counterName. */
+export function openKeypad(counterName) {
+  pressButton(new RegExp(`^${counterName} score `));
+}
+
+export function pressDigits(digits) {
+  for (const digit of digits) pressButton(digit);
 }

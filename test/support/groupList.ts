@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { addSampleGroup } from '../../dev/sampleData/addSampleGroup';
+import { getButton } from './controls';
 import { launchWithData } from './renderFivebar';
 
 /** Launches the app on the Groups list. The last of sampleGroups is the most recently updated. */
@@ -11,12 +11,5 @@ export function launchOnGroupList(...sampleGroups) {
 }
 
 export function getGroupRow(groupName) {
-  return screen.getByRole('button', { name: new RegExp(`^${groupName}, `) });
-}
-
-/** Runs a row's swipe action through its accessibility action. */
-export function runGroupRowAction(groupName, actionName) {
-  fireEvent(getGroupRow(groupName), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  return getButton(new RegExp(`^${groupName}, `));
 }

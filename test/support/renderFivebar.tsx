@@ -1,8 +1,10 @@
 import { createAppStore } from '@fivebar/shared-store';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { ErrorBoundary } from '../../apps/fivebar/src/ErrorBoundary';
 import { FivebarRoot } from '../../apps/fivebar/src/FivebarRoot';
 import { addSampleGroup } from '../../dev/sampleData/addSampleGroup';
 import { createFakeServices } from '../fakes';
+import { pressButton } from './controls';
 
 /** Renders the real root on services and waits for startup to finish. */
 export async function launchFivebar(services = createFakeServices()) {
@@ -39,8 +41,10 @@ export function launchOnBoard(sampleGroup, settings = {}) {
   });
 }
 
-export function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function launchOnSettings(services = createFakeServices()) {
+  await launchFivebar(services);
+  pressButton('Settings');
+  return services;
 }
 
 export function flushPromises() {
@@ -50,4 +54,17 @@ export function flushPromises() {
 /** Advances Jest's fake timers, which also drive the fake clock. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Returns the store of the launched app, for states that no screen can cause or show. */
+export function getRunningStore() {
+  return screen.UNSAFE_getByType(ErrorBoundary).props.store;
+}
+
+/** Returns the names of the routes on the stack, bottom first. */
+export function getRouteNames() {
+  const [{ props }] = screen.UNSAFE_root.findAll(
+    (node) => node.props.state?.type === 'stack',
+  );
+  return props.state.routes.map(({ name }) => name);
 }

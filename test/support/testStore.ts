@@ -20,6 +20,13 @@ export function readStoredScores({ database }) {
     .map(({ score }) => score);
 }
 
+/** Returns the stored name, emoji and color of all counters, oldest first. */
+export function readStoredCounters({ database }) {
+  return database.executeSql(
+    'SELECT name, emoji, colorHex FROM counters ORDER BY createdAt, position',
+  );
+}
+
 /** Returns every row of every table, in a stable order. */
 export function readStoredTables({ database }) {
   const tables = database.executeSql(
@@ -31,6 +38,10 @@ export function readStoredTables({ database }) {
       database.executeSql(`SELECT * FROM ${name} ORDER BY 1, 2`),
     ]),
   );
+}
+
+export function getToastMessage({ state }) {
+  return state.getState().toast?.message;
 }
 
 export function pressToastAction({ state, actions }, label) {

@@ -7,7 +7,7 @@ function validateFields(fields) {
 }
 
 describe('validateGroupForm', () => {
-  it.each([
+  test.each([
     ['name', '  Rummy\nnight ', 'Rummy night'],
     ['name', '👨‍👩‍👧‍👦'.repeat(40), '👨‍👩‍👧‍👦'.repeat(40)],
     ['initialScore', '', 0],
@@ -18,7 +18,7 @@ describe('validateGroupForm', () => {
     expect(validateFields({ [field]: text }).draft[field]).toBe(expectedValue);
   });
 
-  it.each([
+  test.each([
     ['name', '   ', /Enter a name/],
     ['name', 'a'.repeat(41), /40 characters or fewer/],
     ['initialScore', '1.5', /whole number/],
@@ -32,7 +32,7 @@ describe('validateGroupForm', () => {
     });
   });
 
-  it('keeps a stored target of 0', () => {
+  test('keeps a stored target of 0', () => {
     const draft = {
       ...DEFAULT_GROUP_DRAFT,
       name: 'Magic',

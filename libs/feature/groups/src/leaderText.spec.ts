@@ -17,7 +17,7 @@ function getLeaderSentence(scores, draft = {}) {
 }
 
 describe('getLeaderText', () => {
-  it.each([
+  test.each([
     [[], 'Nobody here yet'],
     [[7], 'Ana is at 7'],
     [[7, 1210], 'Ben leads with 1,210'],
@@ -30,7 +30,7 @@ describe('getLeaderText', () => {
     expect(getLeaderSentence(scores)).toBe(expectedSentence);
   });
 
-  it.each([
+  test.each([
     [{ sortMode: 'asc' }, 'Ana leads with 4'],
     [{ winnerRule: 'lowest' }, 'Ana leads with 4'],
     [{ sortMode: 'asc', winnerRule: 'highest' }, 'Ben leads with 9'],

@@ -3,7 +3,7 @@ import { createFormValues } from './groupForm';
 import { getScoringConfigSummary } from './scoringConfigText';
 
 describe('getScoringConfigSummary', () => {
-  it.each([
+  test.each([
     [{}, 'Highest wins'],
     [{ sortMode: 'asc' }, 'Lowest wins'],
     [{ initialScore: '20', targetScore: '0' }, 'Highest wins · From 20 · To 0'],

@@ -30,7 +30,7 @@ function expectPointerInsideSlice(rotation, { sliceIndex, sliceCount }) {
 }
 
 describe('getLandingRotation', () => {
-  it('stops the pointer inside the slice, clear of its edges, for every index', () => {
+  test('stops the pointer inside the slice, clear of its edges, for every index', () => {
     fc.assert(
       fc.property(
         countArbitrary,
@@ -49,7 +49,7 @@ describe('getLandingRotation', () => {
     );
   });
 
-  it('stops the pointer inside the slice on a second spin', () => {
+  test('stops the pointer inside the slice on a second spin', () => {
     fc.assert(
       fc.property(spinArbitrary, spinArbitrary, (firstSpin, secondSpin) => {
         const startRotation = getLandingRotation({
@@ -64,7 +64,7 @@ describe('getLandingRotation', () => {
     );
   });
 
-  it('turns the wheel forward 5 to 6 times', () => {
+  test('turns the wheel forward 5 to 6 times', () => {
     fc.assert(
       fc.property(spinArbitrary, fc.nat(100_000), (spin, startRotation) => {
         const rotation = getLandingRotation({ ...spin, startRotation });
@@ -78,7 +78,7 @@ describe('getLandingRotation', () => {
 });
 
 describe('getSlicePath', () => {
-  it('draws slice 0 of 2 as the top half of the circle', () => {
+  test('draws slice 0 of 2 as the top half of the circle', () => {
     expect(getSlicePath(0, 2, 100).replaceAll('-0.00', '0.00')).toBe(
       'M 0 0 L -100.00 0.00 A 100 100 0 0 1 0.00 -100.00 A 100 100 0 0 1 100.00 0.00 Z',
     );

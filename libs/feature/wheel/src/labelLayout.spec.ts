@@ -17,7 +17,7 @@ function getPhoneLayout(sliceCount, content) {
 }
 
 describe('getLabelOrientation', () => {
-  it.each([
+  test.each([
     ['tangential', 2, 'W'.repeat(30)],
     ['tangential', 6, 'Chloé'],
     ['radial', 6, 'The Quizzly Bears'],
@@ -35,24 +35,24 @@ describe('getLabelOrientation', () => {
 });
 
 describe('getLabelLayout', () => {
-  it('keeps names at 12 pt or more on 30 slices', () => {
+  test('keeps names at 12 pt or more on 30 slices', () => {
     const layout = getPhoneLayout(30, { name: 'W'.repeat(30), hasEmoji: true });
 
     expect(layout.name.fontSize).toBeGreaterThanOrEqual(12);
   });
 
-  it('gives the room of a missing emoji to the name', () => {
+  test('gives the room of a missing emoji to the name', () => {
     const withEmoji = getPhoneLayout(30, { name: 'Ana', hasEmoji: true });
     const withoutEmoji = getPhoneLayout(30, { name: 'Ana', hasEmoji: false });
 
     expect(withoutEmoji.name.width).toBeGreaterThan(withEmoji.name.width);
   });
 
-  it('omits the labels of 500 slices', () => {
+  test('omits the labels of 500 slices', () => {
     expect(getPhoneLayout(500, { name: 'Ana', hasEmoji: true })).toBeNull();
   });
 
-  it('never lets a radial name cross into the next slice', () => {
+  test('never lets a radial name cross into the next slice', () => {
     fc.assert(
       fc.property(
         fc.integer({ min: 90, max: 320 }),

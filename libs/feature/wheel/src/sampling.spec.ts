@@ -13,7 +13,7 @@ function createSourceWithValues(...values) {
 }
 
 describe('drawRandomIndex', () => {
-  it('returns an integer in [0, count)', () => {
+  test('returns an integer in [0, count)', () => {
     fc.assert(
       fc.property(countArbitrary, fc.nat(), (count, seed) => {
         const index = drawRandomIndex(createFakeRandomSource(seed), count);
@@ -23,7 +23,7 @@ describe('drawRandomIndex', () => {
     );
   });
 
-  it('accepts each index equally often among the highest values', () => {
+  test('accepts each index equally often among the highest values', () => {
     fc.assert(
       fc.property(countArbitrary, (count) => {
         // The last complete block of count values, and the incomplete block after it.
@@ -40,13 +40,13 @@ describe('drawRandomIndex', () => {
     );
   });
 
-  it('draws again until a value is accepted', () => {
+  test('draws again until a value is accepted', () => {
     const source = createSourceWithValues(MAX_UINT32, MAX_UINT32, 5);
 
     expect(drawRandomIndex(source, 3)).toBe(2);
   });
 
-  it('picks each of 6 indexes about 1,000 times in 6,000 draws', () => {
+  test('picks each of 6 indexes about 1,000 times in 6,000 draws', () => {
     const source = createFakeRandomSource(1);
     const pickCounts = Array(6).fill(0);
 
@@ -60,7 +60,7 @@ describe('drawRandomIndex', () => {
 });
 
 describe('drawRandomFraction', () => {
-  it('stays below 1 for the highest value', () => {
+  test('stays below 1 for the highest value', () => {
     const source = createSourceWithValues(MAX_UINT32);
 
     expect(drawRandomFraction(source)).toBeLessThan(1);

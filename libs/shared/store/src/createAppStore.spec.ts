@@ -4,6 +4,9 @@ import {
   addSampleGroup,
   createStoreWithGroup,
   createTestStore,
+  flushPromises,
+  NATIVE_ERROR,
+  NATIVE_FAILURES,
 } from '@fivebar/test/support';
 
 test('a first launch has the default preferences', async () => {
@@ -71,25 +74,31 @@ describe('key-value storage', () => {
     expect(queries.getGroupSummaries()).toHaveLength(1);
   });
 
-  test('falls back to no open group when a read fails', async () => {
-    const { services } = await createStoreWithGroup();
-    jest
-      .spyOn(services.keyValueStorage, 'getItem')
-      .mockRejectedValue(new Error('Read failed'));
-    const { state } = await createTestStore(services);
-    expect(state.getState().board).toBeNull();
-  });
+  test.each(NATIVE_FAILURES)(
+    'falls back to no open group when a read %s',
+    async (_failureKind, failCall) => {
+      const { services } = await createStoreWithGroup();
+      jest
+        .spyOn(services.keyValueStorage, 'getItem')
+        .mockImplementation(failCall);
+      const { state } = await createTestStore(services);
+      expect(state.getState().board).toBeNull();
+    },
+  );
 
-  test('logs and ignores a failed write', async () => {
-    const store = await createTestStore();
-    const error = new Error('Write failed');
-    jest
-      .spyOn(store.services.keyValueStorage, 'setItem')
-      .mockImplementation(() => {
-        throw error;
-      });
-    addSampleGroup(store);
-    expect(store.services.logger.loggedErrors).toMatchObject([{ error }]);
-    expect(store.state.getState().toast).toBeNull();
-  });
+  test.each(NATIVE_FAILURES)(
+    'logs and ignores a write that %s',
+    async (_failureKind, failCall) => {
+      const store = await createTestStore();
+      jest
+        .spyOn(store.services.keyValueStorage, 'setItem')
+        .mockImplementation(failCall);
+      addSampleGroup(store);
+      await flushPromises();
+      expect(store.services.logger.loggedErrors).toMatchObject([
+        { error: NATIVE_ERROR },
+      ]);
+      expect(store.state.getState().toast).toBeNull();
+    },
+  );
 });

@@ -15,18 +15,18 @@ function getShakeDistance(counterName) {
   return Math.abs(transform[0].translateX);
 }
 
-it('shakes only the card whose score is clamped', async () => {
+test('shakes only the card whose score is clamped', async () => {
   await tapAnaAt(999_999);
   expect(getShakeDistance('Ana')).toBeGreaterThan(0);
   expect(getShakeDistance('Ben')).toBe(0);
 });
 
-it('does not shake for the tap that reaches the limit', async () => {
+test('does not shake for the tap that reaches the limit', async () => {
   await tapAnaAt(999_998);
   expect(getShakeDistance('Ana')).toBe(0);
 });
 
-it('returns the card to rest', async () => {
+test('returns the card to rest', async () => {
   await tapAnaAt(999_999);
   await advanceTime(400);
   expect(getShakeDistance('Ana')).toBe(0);

@@ -1,27 +1,18 @@
 import {
   flushPromises,
+  getCardLabels,
   launchOnBoard,
+  NATIVE_ERROR,
+  NATIVE_FAILURES,
   pressButton,
   selectBoardMenuRow,
+  simulateAppState,
+  tapPlus,
 } from '@fivebar/test/support';
-import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 const sampleGroup = { counters: ['Ana', 'Ben'] };
-const appStateListeners = new Set();
 
-beforeEach(() => {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
-
-function returnToForeground() {
-  act(() => appStateListeners.forEach((listener) => listener('active')));
-}
-
-it.each([true, false])(
+test.each([true, false])(
   'holds the lock on the board only if keepAwake is on: %s',
   async (isEnabled) => {
     const { keepAwake } = await launchOnBoard(sampleGroup, {
@@ -31,7 +22,7 @@ it.each([true, false])(
   },
 );
 
-it.each(['Ana score 0', 'Edit Ana', 'Menu'])(
+test.each(['Ana score 0', 'Edit Ana', 'Menu'])(
   'keeps the lock under the sheet of "%s"',
   async (name) => {
     const { keepAwake } = await launchOnBoard(sampleGroup);
@@ -40,7 +31,7 @@ it.each(['Ana score 0', 'Edit Ana', 'Menu'])(
   },
 );
 
-it.each(['Reset all', 'Duplicate group'])(
+test.each(['Reset all', 'Duplicate group'])(
   'holds the lock after %s',
   async (label) => {
     const { keepAwake } = await launchOnBoard(sampleGroup, {
@@ -51,7 +42,7 @@ it.each(['Reset all', 'Duplicate group'])(
   },
 );
 
-it.each(['History', 'Random wheel', 'Back'])(
+test.each(['History', 'Random wheel', 'Back'])(
   'releases the lock after "%s"',
   async (name) => {
     const { keepAwake } = await launchOnBoard(sampleGroup);
@@ -60,36 +51,56 @@ it.each(['History', 'Random wheel', 'Back'])(
   },
 );
 
-it('acquires the lock again back on the board', async () => {
+test('acquires the lock again back on the board', async () => {
   const { keepAwake } = await launchOnBoard(sampleGroup);
   pressButton('History');
   pressButton('Back');
   expect(keepAwake.isWakeLockHeld).toBe(true);
 });
 
-it('restores a lock that was lost in the background', async () => {
+test('restores a lock that was lost in the background', async () => {
+  const returnToForeground = simulateAppState();
   const { keepAwake } = await launchOnBoard(sampleGroup);
   keepAwake.isWakeLockHeld = false;
   returnToForeground();
   expect(keepAwake.isWakeLockHeld).toBe(true);
 });
 
-it('acquires no lock when History returns to the foreground', async () => {
+test('acquires no lock when History returns to the foreground', async () => {
+  const returnToForeground = simulateAppState();
   const { keepAwake } = await launchOnBoard(sampleGroup);
   pressButton('History');
   returnToForeground();
   expect(keepAwake.isWakeLockHeld).toBe(false);
 });
 
-it.each(['acquireWakeLock', 'releaseWakeLock'])(
-  'logs a rejection of %s',
-  async (methodName) => {
-    const { keepAwake, logger } = await launchOnBoard(sampleGroup);
-    const error = new Error('The activity is gone');
-    jest.spyOn(keepAwake, methodName).mockRejectedValue(error);
-    pressButton('History');
-    pressButton('Back');
-    await flushPromises();
-    expect(logger.loggedErrors).toEqual([expect.objectContaining({ error })]);
+describe.each(['acquireWakeLock', 'releaseWakeLock'])(
+  'when %s',
+  (methodName) => {
+    async function reopenBoardWithFailure(failCall) {
+      const services = await launchOnBoard(sampleGroup);
+      jest.spyOn(services.keepAwake, methodName).mockImplementation(failCall);
+      pressButton('History');
+      pressButton('Back');
+      await flushPromises();
+      return services;
+    }
+
+    test.each(NATIVE_FAILURES)(
+      '%s, the error is logged',
+      async (_failureKind, failCall) => {
+        const { logger } = await reopenBoardWithFailure(failCall);
+        expect(logger.loggedErrors).toMatchObject([{ error: NATIVE_ERROR }]);
+      },
+    );
+
+    test.each(NATIVE_FAILURES)(
+      '%s, the board still keeps score',
+      async (_failureKind, failCall) => {
+        await reopenBoardWithFailure(failCall);
+        tapPlus('Ana');
+        expect(getCardLabels()).toEqual(['Ana score 1', 'Ben score 0']);
+      },
+    );
   },
 );

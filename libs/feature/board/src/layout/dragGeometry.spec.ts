@@ -16,41 +16,41 @@ const grid = getGridLayout({
 describe('getDraggedOffset', () => {
   const origin = { x: 0, y: 100 };
 
-  it('adds the translation and the scroll offset to the origin', () => {
+  test('adds the translation and the scroll offset to the origin', () => {
     const motion = { origin, translation: { x: 30, y: 20 } };
     expect(getDraggedOffset(grid, motion, 200)).toEqual({ x: 30, y: 320 });
   });
 
-  it('keeps the card inside the content', () => {
+  test('keeps the card inside the content', () => {
     const motion = { origin, translation: { x: -50, y: 5000 } };
     expect(getDraggedOffset(grid, motion, 0)).toEqual({ x: 0, y: 728 });
   });
 });
 
 describe('getNearestIndex', () => {
-  it('picks the slot that the card covers most', () => {
+  test('picks the slot that the card covers most', () => {
     expect(getNearestIndex(grid, { x: 100, y: 150 })).toBe(3);
   });
 
-  it('picks the last card for the empty slot beside it', () => {
+  test('picks the last card for the empty slot beside it', () => {
     expect(getNearestIndex(grid, { x: 187, y: 728 })).toBe(14);
   });
 });
 
 describe('getAutoScrollSpeed', () => {
-  it('is 0 in the middle of the viewport', () => {
+  test('is 0 in the middle of the viewport', () => {
     expect(getAutoScrollSpeed(grid, 300, 200)).toBe(0);
   });
 
-  it('is positive at the bottom edge', () => {
+  test('is positive at the bottom edge', () => {
     expect(getAutoScrollSpeed(grid, 580, 200)).toBeGreaterThan(0);
   });
 
-  it('is negative at the top edge', () => {
+  test('is negative at the top edge', () => {
     expect(getAutoScrollSpeed(grid, 10, -200)).toBeLessThan(0);
   });
 
-  it('is 0 for a card picked up at an edge', () => {
+  test('is 0 for a card picked up at an edge', () => {
     expect(getAutoScrollSpeed(grid, 580, 0)).toBe(0);
   });
 });

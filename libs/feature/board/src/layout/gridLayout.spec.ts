@@ -32,7 +32,7 @@ const gridOptions = fc.record({
 });
 
 describe('getGridLayout', () => {
-  it.each([
+  test.each([
     ['phone', 4, false, 1],
     ['phone', 4, true, 2],
     ['phone', 1, true, 1],
@@ -50,11 +50,11 @@ describe('getGridLayout', () => {
     },
   );
 
-  it('shares the height between cards that fit', () => {
+  test('shares the height between cards that fit', () => {
     expect(createGrid({ counterCount: 2 }).contentHeight).toBe(590);
   });
 
-  it.each([
+  test.each([
     [false, 120],
     [true, 96],
   ])(
@@ -66,7 +66,7 @@ describe('getGridLayout', () => {
     },
   );
 
-  it.each([
+  test.each([
     [999, false],
     [MIN_SCORE, true],
   ])(
@@ -77,7 +77,7 @@ describe('getGridLayout', () => {
     },
   );
 
-  it('gives every score at least 20 pt', () => {
+  test('gives every score at least 20 pt', () => {
     fc.assert(
       fc.property(gridOptions, (options) => {
         const { scoreArea } = createGrid(options).card;
@@ -86,7 +86,7 @@ describe('getGridLayout', () => {
     );
   });
 
-  it('gives − and + at least 44 pt', () => {
+  test('gives − and + at least 44 pt', () => {
     fc.assert(
       fc.property(gridOptions, (options) => {
         const { width, height } = createGrid(options).card.stepArea;
@@ -97,17 +97,17 @@ describe('getGridLayout', () => {
 });
 
 describe('getMountedRange', () => {
-  it('includes every card of a board of 30', () => {
+  test('includes every card of a board of 30', () => {
     const range = getMountedRange(createGrid({ counterCount: 30 }), 2560);
     expect(range).toEqual({ startIndex: 0, endIndex: 30 });
   });
 
-  it('includes a page above and below the viewport on a board of 500', () => {
+  test('includes a page above and below the viewport on a board of 500', () => {
     const range = getMountedRange(createGrid({ counterCount: 500 }), 12_800);
     expect(range).toEqual({ startIndex: 95, endIndex: 110 });
   });
 
-  it('includes the last cards for an offset past the end', () => {
+  test('includes the last cards for an offset past the end', () => {
     const range = getMountedRange(createGrid({ counterCount: 500 }), 99_999);
     expect(range.startIndex).toBe(490);
   });

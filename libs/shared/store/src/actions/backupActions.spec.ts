@@ -5,6 +5,7 @@ import {
   createStoreWithGroup,
   createTestStore,
   editBackupFixture,
+  getToastMessage,
   pickBackupText,
   readBackupFixture,
   readStoredScores,
@@ -22,10 +23,6 @@ function getGroupNames({ queries }) {
     .getGroupSummaries()
     .map(({ name }) => name)
     .sort();
-}
-
-function getToastMessage({ state }) {
-  return state.getState().toast?.message;
 }
 
 /** Restores the fixture, then changes Rummy's first score from 66 to 70. */

@@ -2,12 +2,12 @@ import { MAX_ROUND } from '@fivebar/shared-domain';
 import {
   createStoreWithGroup,
   createTestStore,
+  getToastMessage,
   playRounds,
   readStoredScores,
 } from '@fivebar/test/support';
 import fc from 'fast-check';
 
-const getToastMessage = ({ state }) => state.getState().toast?.message;
 const getCurrentRound = ({ state }) =>
   state.getState().board.group.currentRound;
 

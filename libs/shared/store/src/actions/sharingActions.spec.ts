@@ -1,11 +1,15 @@
-import { addSampleGroup, createStoreWithGroup } from '@fivebar/test/support';
+import {
+  addSampleGroup,
+  createStoreWithGroup,
+  getToastMessage,
+  NATIVE_ERROR,
+  NATIVE_FAILURES,
+} from '@fivebar/test/support';
 
 const VIEW_REF = { current: {} };
 
 const createStoreWithAna = () =>
   createStoreWithGroup({ counters: [{ name: 'Ana', emoji: '🦊' }] });
-
-const getToastMessage = ({ state }) => state.getState().toast?.message;
 
 const getSharedRecords = ({ services }) =>
   services.fileSharing.sharedFiles[0].content.split('\r\n').slice(1, -1);
@@ -91,12 +95,6 @@ describe.each([
 ])(
   'sharing a %s when %s.%s fails',
   (_fileKind, serviceName, methodName, shareFile, expectedMessage) => {
-    const error = new Error('Native failure');
-    const rejectWithError = () => Promise.reject(error);
-    const throwError = () => {
-      throw error;
-    };
-
     async function createStoreAfterFailure(failCall) {
       const store = await createStoreWithAna();
       jest
@@ -106,17 +104,18 @@ describe.each([
       return store;
     }
 
-    test.each([
-      ['rejects', rejectWithError],
-      ['throws', throwError],
-    ])('tells the user if it %s', async (_failureKind, failCall) => {
-      const store = await createStoreAfterFailure(failCall);
-      expect(getToastMessage(store)).toMatch(expectedMessage);
-    });
+    test.each(NATIVE_FAILURES)(
+      'tells the user if it %s',
+      async (_failureKind, failCall) => {
+        const store = await createStoreAfterFailure(failCall);
+        expect(getToastMessage(store)).toMatch(expectedMessage);
+      },
+    );
 
     test('succeeds on the next attempt', async () => {
-      const { actions, services } =
-        await createStoreAfterFailure(rejectWithError);
+      const { actions, services } = await createStoreAfterFailure(() =>
+        Promise.reject(NATIVE_ERROR),
+      );
       await shareFile(actions);
       expect(services.fileSharing.sharedFiles).toHaveLength(1);
     });

@@ -3,10 +3,11 @@ import {
   getCardLabels,
   launchOnBoard,
   pressButton,
+  pressButtonTwice,
   readStoredTables,
   selectBoardMenuRow,
 } from '@fivebar/test/support';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const sampleGroup = { counters: ['Ana', 'Ben'], scores: [7, 4] };
 
@@ -15,13 +16,13 @@ describe.each([
   ['Add several', 'Close'],
   ['Score log', 'Back'],
 ])('%s', (label, closeLabel) => {
-  it('opens its screen', async () => {
+  test('opens its screen', async () => {
     await launchOnBoard(sampleGroup);
     selectBoardMenuRow(label);
     expect(screen.getByRole('heading', { name: label })).toBeOnTheScreen();
   });
 
-  it('returns to the board, not to the menu', async () => {
+  test('returns to the board, not to the menu', async () => {
     await launchOnBoard(sampleGroup);
     selectBoardMenuRow(label);
     pressButton(closeLabel);
@@ -30,7 +31,7 @@ describe.each([
 });
 
 describe('Export CSV', () => {
-  it("shares the group's scores once", async () => {
+  test("shares the group's scores once", async () => {
     const { fileSharing } = await launchOnBoard(sampleGroup);
     selectBoardMenuRow('Export CSV');
     await advanceTime(5000);
@@ -41,14 +42,14 @@ describe('Export CSV', () => {
     ]);
   });
 
-  it('shares nothing while the menu is closing', async () => {
+  test('shares nothing while the menu is closing', async () => {
     const { fileSharing } = await launchOnBoard(sampleGroup);
     selectBoardMenuRow('Export CSV');
     await advanceTime(400);
     expect(fileSharing.sharedFiles).toEqual([]);
   });
 
-  it('waits for a sheet that was opened in the meantime', async () => {
+  test('waits for a sheet that was opened in the meantime', async () => {
     const { fileSharing } = await launchOnBoard(sampleGroup);
     selectBoardMenuRow('Export CSV');
     pressButton('Ana score 7');
@@ -59,7 +60,7 @@ describe('Export CSV', () => {
     expect(fileSharing.sharedFiles).toHaveLength(1);
   });
 
-  it('says "Nothing to export." when there are no counters', async () => {
+  test('says "Nothing to export." when there are no counters', async () => {
     await launchOnBoard({ counters: [] });
     selectBoardMenuRow('Export CSV');
     await advanceTime(500);
@@ -68,18 +69,16 @@ describe('Export CSV', () => {
 });
 
 describe('Duplicate group', () => {
-  it('shows the board of the copy, without scores', async () => {
+  test('shows the board of the copy, without scores', async () => {
     await launchOnBoard(sampleGroup);
     selectBoardMenuRow('Duplicate group');
     expect(getCardLabels()).toEqual(['Ana score 0', 'Ben score 0']);
   });
 
-  it('makes one copy when pressed twice', async () => {
+  test('makes one copy when pressed twice', async () => {
     const services = await launchOnBoard(sampleGroup);
     pressButton('Menu');
-    const row = screen.getByRole('button', { name: 'Duplicate group' });
-    fireEvent.press(row);
-    fireEvent.press(row);
+    pressButtonTwice('Duplicate group');
     expect(readStoredTables(services).counter_groups).toHaveLength(2);
   });
 });

@@ -1,5 +1,6 @@
 import {
   createStoreWithGroup,
+  getButton,
   launchWithRenderCounter,
   tapPlus,
 } from '@fivebar/test/support';
@@ -24,7 +25,7 @@ async function launchAfterFirstTap({ counterCount = 4, ...draft } = {}) {
 }
 
 describe('a repeated tap on +', () => {
-  it.each([
+  test.each([
     ['4 counters', {}],
     ['500 counters', { counterCount: 500 }],
     ['auto-sort', { sortMode: 'desc' }],
@@ -40,24 +41,24 @@ describe('a repeated tap on +', () => {
     },
   );
 
-  it('renders nothing for the pressed look', async () => {
+  test('renders nothing for the pressed look', async () => {
     const { recordCommits } = await launchAfterFirstTap();
     const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
     const commits = await recordCommits(() =>
-      user.press(screen.getByRole('button', { name: 'Add 1 to Ana' })),
+      user.press(getButton('Add 1 to Ana')),
     );
 
     expect(commits).toEqual([SCORE_AND_BADGE]);
   });
 
-  it('renders nothing for the shake at the score limit', async () => {
+  test('renders nothing for the shake at the score limit', async () => {
     const { recordCommits } = await launchAfterFirstTap({ scores: [999_999] });
 
     expect(await recordCommits(() => tapPlus('Ana'))).toEqual([]);
   });
 
-  it('renders the crown when the tap changes the leaders', async () => {
+  test('renders the crown when the tap changes the leaders', async () => {
     const { recordCommits } = await launchAfterFirstTap({ scores: [3, 5] });
 
     const commits = await recordCommits(() => tapPlus('Ana'));
@@ -66,7 +67,7 @@ describe('a repeated tap on +', () => {
   });
 });
 
-it('renders no card again when a small board scrolls', async () => {
+test('renders no card again when a small board scrolls', async () => {
   const { recordCommits } = await launchAfterFirstTap({ counterCount: 12 });
 
   const commits = await recordCommits(() =>

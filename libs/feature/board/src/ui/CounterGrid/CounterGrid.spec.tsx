@@ -1,9 +1,12 @@
 import {
   advanceTime,
+  getButton,
   getCardLabels,
   launchOnBoard,
   pressButton,
+  queryButton,
   relaunchFivebar,
+  runAccessibilityAction,
   tapPlus,
 } from '@fivebar/test/support';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -15,29 +18,23 @@ function getCardNames() {
 }
 
 function getHandle(counterName) {
-  return screen.getByRole('button', { name: `Reorder ${counterName}` });
-}
-
-function moveCard(counterName, actionName) {
-  fireEvent(getHandle(counterName), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  return getButton(`Reorder ${counterName}`);
 }
 
 describe('the sort chip', () => {
-  it('sorts high to low at once', async () => {
+  test('sorts high to low at once', async () => {
     await launchOnBoard({ counters, scores: [1, 3, 2] });
     pressButton('Sort: manual');
     expect(getCardNames()).toEqual(['Ben', 'Cy', 'Ana']);
   });
 
-  it('keeps tied cards in position order from low to high', async () => {
+  test('keeps tied cards in position order from low to high', async () => {
     await launchOnBoard({ counters, scores: [20, 20, 10], sortMode: 'desc' });
     pressButton('Sort: high to low');
     expect(getCardNames()).toEqual(['Cy', 'Ana', 'Ben']);
   });
 
-  it('returns to the unchanged manual order', async () => {
+  test('returns to the unchanged manual order', async () => {
     await launchOnBoard({ counters, scores: [2, 3, 1], sortMode: 'asc' });
     pressButton('Sort: low to high');
     expect(getCardNames()).toEqual(counters);
@@ -52,18 +49,18 @@ describe('auto-sort', () => {
   };
 
   function fireTouch(eventName, remainingTouchCount = 0) {
-    fireEvent(screen.getByRole('button', { name: 'Edit Ana' }), eventName, {
+    fireEvent(getButton('Edit Ana'), eventName, {
       nativeEvent: { touches: new Array(remainingTouchCount).fill({}) },
     });
   }
 
-  it('changes the score at once and keeps the order during taps', async () => {
+  test('changes the score at once and keeps the order during taps', async () => {
     await launchOnBoard(sampleGroup);
     tapPlus('Ben', 4);
     expect(getCardLabels()).toEqual(['Ana score 5', 'Ben score 8']);
   });
 
-  it('reorders 700 ms after the last tap', async () => {
+  test('reorders 700 ms after the last tap', async () => {
     await launchOnBoard(sampleGroup);
     tapPlus('Ben', 2);
     await advanceTime(600);
@@ -74,7 +71,7 @@ describe('auto-sort', () => {
     expect(getCardNames()).toEqual(['Ben', 'Ana']);
   });
 
-  it('keeps the order under a resting finger', async () => {
+  test('keeps the order under a resting finger', async () => {
     await launchOnBoard(sampleGroup);
     tapPlus('Ben', 2);
     fireTouch('touchStart');
@@ -82,7 +79,7 @@ describe('auto-sort', () => {
     expect(getCardNames()).toEqual(['Ana', 'Ben']);
   });
 
-  it('keeps the order when only one of two fingers lifts', async () => {
+  test('keeps the order when only one of two fingers lifts', async () => {
     await launchOnBoard(sampleGroup);
     fireTouch('touchStart');
     tapPlus('Ben', 2);
@@ -91,7 +88,7 @@ describe('auto-sort', () => {
     expect(getCardNames()).toEqual(['Ana', 'Ben']);
   });
 
-  it.each(['touchEnd', 'touchCancel'])(
+  test.each(['touchEnd', 'touchCancel'])(
     'reorders 700 ms after %s',
     async (eventName) => {
       await launchOnBoard(sampleGroup);
@@ -103,14 +100,14 @@ describe('auto-sort', () => {
     },
   );
 
-  it('reorders at once after a Keypad entry', async () => {
+  test('reorders at once after a Keypad entry', async () => {
     await launchOnBoard(sampleGroup);
     pressButton('Ben score 4');
     pressButton('Quick value 25');
     expect(getCardNames()).toEqual(['Ben', 'Ana']);
   });
 
-  it('reorders at once after Undo', async () => {
+  test('reorders at once after Undo', async () => {
     await launchOnBoard(sampleGroup);
     tapPlus('Ben', 2);
     await advanceTime(700);
@@ -118,27 +115,27 @@ describe('auto-sort', () => {
     expect(getCardNames()).toEqual(['Ana', 'Ben']);
   });
 
-  it('has no drag handles', async () => {
+  test('has no drag handles', async () => {
     await launchOnBoard(sampleGroup);
-    expect(screen.queryByRole('button', { name: /^Reorder/ })).toBeNull();
+    expect(queryButton(/^Reorder/)).toBeNull();
   });
 });
 
 describe("the handle's accessibility actions", () => {
-  it('Move up swaps a card with the previous one', async () => {
+  test('Move up swaps a card with the previous one', async () => {
     await launchOnBoard({ counters });
-    moveCard('Cy', 'Move up');
+    runAccessibilityAction(getHandle('Cy'), 'Move up');
     expect(getCardNames()).toEqual(['Ana', 'Cy', 'Ben']);
   });
 
-  it('Move down stores the new order', async () => {
+  test('Move down stores the new order', async () => {
     const services = await launchOnBoard({ counters });
-    moveCard('Ana', 'Move down');
+    runAccessibilityAction(getHandle('Ana'), 'Move down');
     await relaunchFivebar(services);
     expect(getCardNames()).toEqual(['Ben', 'Ana', 'Cy']);
   });
 
-  it.each([
+  test.each([
     ['Ana', 'Move down'],
     ['Cy', 'Move up'],
   ])('%s, at an end of the board, offers only %s', async (name, label) => {
@@ -154,12 +151,12 @@ describe('a board of 500 counters', () => {
     counters: Array.from({ length: 500 }, (_, index) => `Team ${index}`),
   };
 
-  it('mounts only the cards near the viewport', async () => {
+  test('mounts only the cards near the viewport', async () => {
     await launchOnBoard(sampleGroup);
     expect(getCardNames()).toEqual(sampleGroup.counters.slice(0, 10));
   });
 
-  it('mounts the last card when scrolled to the end', async () => {
+  test('mounts the last card when scrolled to the end', async () => {
     await launchOnBoard(sampleGroup);
     fireEvent.scroll(screen.getByTestId('counter-grid'), {
       nativeEvent: { contentOffset: { y: 63_400 } },

@@ -35,27 +35,27 @@ function getCardTop(counterName) {
   return transform[1].translateY;
 }
 
-it('makes room for the dragged card before the drop', async () => {
+test('makes room for the dragged card before the drop', async () => {
   await launchOnBoard(sampleGroup);
   await dragAnaToBottom();
   expect(getCardTop('Ben')).toBe(0);
 });
 
-it('moves the card to the slot where it is dropped', async () => {
+test('moves the card to the slot where it is dropped', async () => {
   await launchOnBoard(sampleGroup);
   const gesture = await dragAnaToBottom();
   await finishDrag(() => gesture.end());
   expect(getCardLabels()).toEqual(['Ben score 0', 'Ana score 0']);
 });
 
-it('puts the card back when the system cancels the drag', async () => {
+test('puts the card back when the system cancels the drag', async () => {
   await launchOnBoard(sampleGroup);
   const gesture = await dragAnaToBottom();
   await finishDrag(() => gesture.cancel());
   expect(getCardTop('Ana')).toBe(0);
 });
 
-it('puts the card back when the move cannot be stored', async () => {
+test('puts the card back when the move cannot be stored', async () => {
   const services = await launchOnBoard(sampleGroup);
   services.database.failStatements(/INTO counters/);
   const gesture = await dragAnaToBottom();
@@ -63,7 +63,7 @@ it('puts the card back when the move cannot be stored', async () => {
   expect(getCardTop('Ana')).toBe(0);
 });
 
-it('puts the card back when auto-sort is turned on during the drag', async () => {
+test('puts the card back when auto-sort is turned on during the drag', async () => {
   await launchOnBoard(sampleGroup);
   await dragAnaToBottom();
   await finishDrag(() => pressButton('Sort: manual'));

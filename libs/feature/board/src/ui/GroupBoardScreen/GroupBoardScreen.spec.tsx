@@ -1,30 +1,30 @@
-import { launchOnBoard, pressButton } from '@fivebar/test/support';
+import { getButton, launchOnBoard, pressButton } from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 
-it("has the group's name as its title", async () => {
+test("has the group's name as its title", async () => {
   await launchOnBoard({ name: 'Hearts' });
   expect(screen.getByRole('heading', { name: 'Hearts' })).toBeOnTheScreen();
 });
 
-it('disables the wheel with one counter', async () => {
+test('disables the wheel with one counter', async () => {
   await launchOnBoard({ counters: ['Ana'] });
-  expect(screen.getByRole('button', { name: 'Random wheel' })).toBeDisabled();
+  expect(getButton('Random wheel')).toBeDisabled();
 });
 
-it('opens the wheel with two counters', async () => {
+test('opens the wheel with two counters', async () => {
   await launchOnBoard({ counters: ['Ana', 'Ben'] });
   pressButton('Random wheel');
-  expect(screen.getByRole('button', { name: 'Spin' })).toBeOnTheScreen();
+  expect(getButton('Spin')).toBeOnTheScreen();
 });
 
-it('opens History', async () => {
+test('opens History', async () => {
   await launchOnBoard({ counters: ['Ana'] });
   pressButton('History');
   expect(screen.getByText('No saved results yet.')).toBeOnTheScreen();
 });
 
 describe('without counters', () => {
-  it.each([
+  test.each([
     ['Add a counter', 'Add counter'],
     ['Add several', 'Add several'],
   ])('"%s" opens the sheet "%s"', async (label, expectedTitle) => {
@@ -35,7 +35,7 @@ describe('without counters', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the empty state after the last counter is deleted', async () => {
+  test('shows the empty state after the last counter is deleted', async () => {
     await launchOnBoard({ counters: ['Ana'] });
     pressButton('Edit Ana');
     pressButton('Delete');

@@ -1,16 +1,19 @@
 import {
   getCardLabels,
+  getOption,
   launchOnBoard,
   pressButton,
+  pressButtonTwice,
+  queryButton,
   readStoredScores,
   readStoredTables,
   selectBoardMenuRow,
 } from '@fivebar/test/support';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const sampleGroup = { counters: ['Ana', 'Ben'], scores: [7, 4] };
 
-it.each([0, 20])(
+test.each([0, 20])(
   'asks before resetting to an initial score of %i',
   async (initialScore) => {
     await launchOnBoard({ ...sampleGroup, initialScore });
@@ -21,43 +24,41 @@ it.each([0, 20])(
   },
 );
 
-it('resets every score when confirmed', async () => {
+test('resets every score when confirmed', async () => {
   await launchOnBoard(sampleGroup);
   selectBoardMenuRow('Reset all');
   pressButton('Save & reset');
   expect(getCardLabels()).toEqual(['Ana score 0', 'Ben score 0']);
 });
 
-it('saves one result when confirmed twice', async () => {
+test('saves one result when confirmed twice', async () => {
   const services = await launchOnBoard(sampleGroup);
   selectBoardMenuRow('Reset all');
-  const confirmButton = screen.getByRole('button', { name: 'Save & reset' });
-  fireEvent.press(confirmButton);
-  fireEvent.press(confirmButton);
+  pressButtonTwice('Save & reset');
   expect(readStoredTables(services).results).toHaveLength(1);
 });
 
-it('keeps the scores when canceled', async () => {
+test('keeps the scores when canceled', async () => {
   await launchOnBoard(sampleGroup);
   selectBoardMenuRow('Reset all');
   pressButton('Cancel');
   expect(getCardLabels()).toEqual(['Ana score 7', 'Ben score 4']);
 });
 
-it('saves one result without asking when confirmations are off', async () => {
+test('saves one result without asking when confirmations are off', async () => {
   const services = await launchOnBoard(sampleGroup, { confirmResets: false });
   selectBoardMenuRow('Reset all');
   expect(readStoredTables(services).results).toHaveLength(1);
 });
 
-it('says "Nothing to reset." without asking when there are no counters', async () => {
+test('says "Nothing to reset." without asking when there are no counters', async () => {
   await launchOnBoard({ counters: [] });
   selectBoardMenuRow('Reset all');
   expect(screen.getByText('Nothing to reset.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Save & reset' })).toBeNull();
+  expect(queryButton('Save & reset')).toBeNull();
 });
 
-it('keeps the scores and shows an error when the write fails', async () => {
+test('keeps the scores and shows an error when the write fails', async () => {
   const services = await launchOnBoard(sampleGroup, { confirmResets: false });
   services.database.failStatements(/UPDATE counters/);
   selectBoardMenuRow('Reset all');
@@ -65,16 +66,16 @@ it('keeps the scores and shows an error when the write fails', async () => {
   expect(screen.getByText(/^Couldn't save that/)).toBeOnTheScreen();
 });
 
-it("restores the scores with the toast's Undo", async () => {
+test("restores the scores with the toast's Undo", async () => {
   await launchOnBoard(sampleGroup, { confirmResets: false });
   selectBoardMenuRow('Reset all');
   pressButton('Undo');
   expect(getCardLabels()).toEqual(['Ana score 7', 'Ben score 4']);
 });
 
-it("opens the result with the toast's View", async () => {
+test("opens the result with the toast's View", async () => {
   await launchOnBoard(sampleGroup, { confirmResets: false });
   selectBoardMenuRow('Reset all');
   pressButton('View');
-  expect(screen.getByRole('radio', { name: 'Rankings' })).toBeOnTheScreen();
+  expect(getOption('Rankings')).toBeOnTheScreen();
 });

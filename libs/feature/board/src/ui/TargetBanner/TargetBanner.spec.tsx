@@ -2,30 +2,31 @@ import {
   getCardLabels,
   launchOnBoard,
   pressButton,
+  queryButton,
   tapPlus,
 } from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 
 const counters = ['Ana', 'Ben', 'Cy'];
 
-it('is absent without a target score', async () => {
+test('is absent without a target score', async () => {
   await launchOnBoard({ counters });
   expect(screen.queryByText(/Playing to|reached/)).toBeNull();
 });
 
-it('names the target, without Reset all, until it is reached', async () => {
+test('names the target, without Reset all, until it is reached', async () => {
   await launchOnBoard({ counters, targetScore: 500, scores: [499] });
   expect(screen.getByText('Playing to 500')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Reset all' })).toBeNull();
+  expect(queryButton('Reset all')).toBeNull();
 });
 
-it('names the counter that counts up to the target', async () => {
+test('names the counter that counts up to the target', async () => {
   await launchOnBoard({ counters, targetScore: 500, scores: [499] });
   tapPlus('Ana');
   expect(screen.getByText('Ana reached 500')).toBeOnTheScreen();
 });
 
-it('names the counter that counts down to the target', async () => {
+test('names the counter that counts down to the target', async () => {
   await launchOnBoard({
     counters,
     initialScore: 20,
@@ -36,7 +37,7 @@ it('names the counter that counts down to the target', async () => {
   expect(screen.getByText('Ben reached 0')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [[10, 3, 12], 'Ana and Cy reached 10'],
   [[10, 11, 12], '3 counters reached 10'],
 ])('for scores %j says "%s"', async (scores, expectedMessage) => {
@@ -44,13 +45,13 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('lets play continue past the target', async () => {
+test('lets play continue past the target', async () => {
   await launchOnBoard({ counters, targetScore: 10, scores: [10] });
   tapPlus('Ana');
   expect(getCardLabels()[0]).toBe('Ana score 11');
 });
 
-it('starts a new game with Reset all', async () => {
+test('starts a new game with Reset all', async () => {
   await launchOnBoard({ counters, targetScore: 10, scores: [10] });
   pressButton('Reset all');
   pressButton('Save & reset');

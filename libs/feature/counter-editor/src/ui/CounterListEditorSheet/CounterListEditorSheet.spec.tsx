@@ -1,8 +1,9 @@
 import {
+  fillField,
+  getButton,
   launchOnBoard,
   pressButton,
   readStoredCounters,
-  typeIntoField,
 } from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 
@@ -10,7 +11,7 @@ async function launchWithList(text) {
   const services = await launchOnBoard({ counters: ['Ana'] });
   pressButton('Add a counter');
   pressButton('Add several');
-  typeIntoField('Counter names', text);
+  fillField('Counter names', text);
   return services;
 }
 
@@ -32,7 +33,7 @@ test('Save appends the names with the next colors', async () => {
 test('Save returns to the board, not to the Counter editor', async () => {
   await launchWithList('Ben');
   pressButton('Save');
-  expect(screen.getByRole('button', { name: 'Ben score 0' })).toBeVisible();
+  expect(getButton('Ben score 0')).toBeVisible();
 });
 
 test('an overlong line is named and nothing is added', async () => {
@@ -64,7 +65,7 @@ test('Close asks before discarding the list', async () => {
 test('starts with the name typed in the Counter editor', async () => {
   await launchOnBoard({});
   pressButton('Add a counter');
-  typeIntoField('Counter name', 'Ben');
+  fillField('Counter name', 'Ben');
   pressButton('Add several');
   expect(screen.getByLabelText('Counter names')).toHaveDisplayValue('Ben');
 });

@@ -1,10 +1,12 @@
 import {
+  fillField,
+  getCardLabels,
+  getOption,
   launchOnBoard,
   pressButton,
   readStoredCounters,
   readStoredScores,
-  selectRadio,
-  typeIntoField,
+  selectOption,
 } from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 
@@ -23,33 +25,29 @@ async function launchEditor(settings = {}) {
   return services;
 }
 
-function expectBoardCard(name) {
-  expect(screen.getByRole('button', { name })).toBeVisible();
-}
-
 test('Save renames the counter and keeps its score', async () => {
   await launchEditor();
-  typeIntoField('Counter name', 'Anna');
+  fillField('Counter name', 'Anna');
   pressButton('Save');
-  expectBoardCard('Anna score 7');
+  expect(getCardLabels()).toContain('Anna score 7');
 });
 
 test('"No emoji" removes the emoji', async () => {
   const services = await launchEditor();
-  selectRadio('No emoji');
+  selectOption('No emoji');
   pressButton('Save');
   expect(readStoredCounters(services)[0].emoji).toBeNull();
 });
 
 test('a color outside the active palette is shown as selected', async () => {
   await launchEditor();
-  expect(screen.getByRole('radio', { name: 'Brown' })).toBeChecked();
+  expect(getOption('Brown')).toBeChecked();
 });
 
 test('a color outside the active palette stays on offer after another is chosen', async () => {
   const services = await launchEditor();
-  selectRadio('Yellow');
-  selectRadio('Brown');
+  selectOption('Yellow');
+  selectOption('Brown');
   pressButton('Save');
   expect(readStoredCounters(services)[0].colorHex).toBe(BROWN);
 });
@@ -62,7 +60,7 @@ test('says why the preview has no emoji while emoji are hidden', async () => {
 test('Close without changes asks nothing', async () => {
   await launchEditor();
   pressButton('Close');
-  expectBoardCard('Ana score 7');
+  expect(getCardLabels()).toContain('Ana score 7');
 });
 
 describe('Reset counter', () => {
@@ -77,7 +75,7 @@ describe('Reset counter', () => {
     await launchEditor();
     pressButton('Reset counter');
     pressButton('Reset');
-    expectBoardCard('Ana score 20');
+    expect(getCardLabels()).toContain('Ana score 20');
   });
 
   test('canceled keeps the score', async () => {
@@ -90,15 +88,15 @@ describe('Reset counter', () => {
   test('resets at once when confirmations are off', async () => {
     await launchEditor({ confirmResets: false });
     pressButton('Reset counter');
-    expectBoardCard('Ana score 20');
+    expect(getCardLabels()).toContain('Ana score 20');
   });
 
   test('keeps a typed name available to save', async () => {
     await launchEditor({ confirmResets: false });
-    typeIntoField('Counter name', 'Anna');
+    fillField('Counter name', 'Anna');
     pressButton('Reset counter');
     pressButton('Save');
-    expectBoardCard('Anna score 20');
+    expect(getCardLabels()).toContain('Anna score 20');
   });
 });
 
@@ -107,14 +105,14 @@ describe('Delete', () => {
     const services = await launchEditor();
     pressButton('Delete');
     expect(readStoredScores(services)).toEqual([4]);
-    expectBoardCard('Ben score 4');
+    expect(getCardLabels()).toContain('Ben score 4');
   });
 
   test("is reverted by the toast's Undo", async () => {
     await launchEditor();
     pressButton('Delete');
     pressButton('Undo');
-    expectBoardCard('Ana score 7');
+    expect(getCardLabels()).toContain('Ana score 7');
   });
 
   test('keeps the editor open when the write fails', async () => {

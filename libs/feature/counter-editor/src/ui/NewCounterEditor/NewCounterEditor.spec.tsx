@@ -1,13 +1,18 @@
 import {
   addSampleGroup,
+  fillField,
+  getButton,
+  getOption,
+  INCLUDE_HIDDEN,
   launchOnBoard,
   launchWithData,
   pressButton,
+  pressButtonTwice,
+  queryButton,
   readStoredCounters,
-  selectRadio,
-  typeIntoField,
+  selectOption,
 } from '@fivebar/test/support';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const RED = '#FF6B5E';
 const YELLOW = '#FFC83D';
@@ -19,7 +24,7 @@ async function launchEditor(sampleGroup = {}, settings = {}) {
 }
 
 function saveAndAddAnother(name) {
-  typeIntoField('Counter name', name);
+  fillField('Counter name', name);
   pressButton('Save & add another');
 }
 
@@ -27,9 +32,9 @@ const queryNameField = () => screen.queryByLabelText('Counter name');
 
 test('Save stores the trimmed name, the emoji and the color', async () => {
   const services = await launchEditor();
-  typeIntoField('Counter name', '  Ana ');
-  typeIntoField('Emoji', '🇧🇷');
-  selectRadio('Yellow');
+  fillField('Counter name', '  Ana ');
+  fillField('Emoji', '🇧🇷');
+  selectOption('Yellow');
   pressButton('Save');
   expect(readStoredCounters(services)).toEqual([
     { name: 'Ana', emoji: '🇧🇷', colorHex: YELLOW },
@@ -38,12 +43,8 @@ test('Save stores the trimmed name, the emoji and the color', async () => {
 
 test('Save pressed twice adds one counter and returns to the board', async () => {
   await launchEditor();
-  typeIntoField('Counter name', 'Ana');
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  act(() => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  fillField('Counter name', 'Ana');
+  pressButtonTwice('Save');
   expect(screen.getAllByRole('button', { name: 'Ana score 0' })).toHaveLength(
     1,
   );
@@ -51,7 +52,7 @@ test('Save pressed twice adds one counter and returns to the board', async () =>
 
 test('preselects the next unused color', async () => {
   await launchEditor({ counters: ['Ana'] });
-  expect(screen.getByRole('radio', { name: 'Yellow' })).toBeChecked();
+  expect(getOption('Yellow')).toBeChecked();
 });
 
 test('takes its color from the active palette', async () => {
@@ -62,10 +63,8 @@ test('takes its color from the active palette', async () => {
 
 test('previews the typed name, hidden from accessibility', async () => {
   await launchEditor();
-  typeIntoField('Counter name', 'Ana');
-  expect(
-    screen.getByText('Ana', { includeHiddenElements: true }),
-  ).toBeOnTheScreen();
+  fillField('Counter name', 'Ana');
+  expect(screen.getByText('Ana', INCLUDE_HIDDEN)).toBeOnTheScreen();
   expect(screen.queryByText('Ana')).toBeNull();
 });
 
@@ -76,7 +75,7 @@ test.each([
   'refuses the name "%s" with the reason and keeps it',
   async (name, reason) => {
     await launchEditor();
-    typeIntoField('Counter name', name);
+    fillField('Counter name', name);
     pressButton('Save');
     expect(screen.getByText(reason)).toBeVisible();
     expect(queryNameField()).toHaveDisplayValue(name);
@@ -85,15 +84,15 @@ test.each([
 
 test('refuses a letter as emoji with the reason and keeps the previous emoji', async () => {
   await launchEditor();
-  typeIntoField('Emoji', '🦊');
-  typeIntoField('Emoji', '🦊a');
+  fillField('Emoji', '🦊');
+  fillField('Emoji', '🦊a');
   expect(screen.getByText(/Use an emoji here/)).toBeVisible();
   expect(screen.getByLabelText('Emoji')).toHaveDisplayValue('🦊');
 });
 
 test('a suggested emoji fills the emoji field', async () => {
   await launchEditor();
-  selectRadio('🐝');
+  selectOption('🐝');
   expect(screen.getByLabelText('Emoji')).toHaveDisplayValue('🐝');
 });
 
@@ -107,7 +106,7 @@ test('a failed write keeps the draft', async () => {
 
 test('Close asks before discarding a typed name', async () => {
   await launchEditor();
-  typeIntoField('Counter name', 'Ana');
+  fillField('Counter name', 'Ana');
   pressButton('Close');
   expect(screen.getByText('Discard changes?')).toBeVisible();
 });
@@ -124,7 +123,7 @@ test('refuses counter 501 with the limit', async () => {
 describe('Save & add another', () => {
   test('starts the next counter with no emoji and the next color', async () => {
     const services = await launchEditor();
-    selectRadio('🦊');
+    selectOption('🦊');
     saveAndAddAnother('Ana');
     saveAndAddAnother('Ben');
     expect(readStoredCounters(services)).toEqual([
@@ -153,7 +152,7 @@ describe('Save & add another', () => {
       await launchEditor();
       saveAndAddAnother('Ana');
       pressButton(name);
-      expect(screen.getByRole('button', { name: 'Ana score 0' })).toBeVisible();
+      expect(getButton('Ana score 0')).toBeVisible();
     },
   );
 });
@@ -177,6 +176,6 @@ describe('a recent name', () => {
   test('is no longer suggested once the group has it', async () => {
     await launchWithEarlierGroup();
     saveAndAddAnother('Ana');
-    expect(screen.queryByRole('button', { name: 'Use Ana' })).toBeNull();
+    expect(queryButton('Use Ana')).toBeNull();
   });
 });

@@ -1,22 +1,20 @@
 import {
+  fillField,
+  getButton,
   getGroupRow,
   launchFivebar,
   launchOnBoard,
   launchOnGroupList,
   pressButton,
+  pressButtonTwice,
   readStoredScores,
   readStoredTables,
-  runGroupRowAction,
+  runAccessibilityAction,
+  selectBoardMenuRow,
+  selectOption,
+  toggleSwitch,
 } from '@fivebar/test/support';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-function selectOption(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
+import { fireEvent, screen } from '@testing-library/react-native';
 
 function readStoredGroups(services) {
   return readStoredTables(services).counter_groups;
@@ -34,13 +32,12 @@ async function launchOnStoredGroup(sampleGroup = {}) {
     counters: ['Ana', 'Ben'],
     ...sampleGroup,
   });
-  pressButton('Menu');
-  pressButton('Edit group');
+  selectBoardMenuRow('Edit group');
   return services;
 }
 
 describe('a new group', () => {
-  it('starts with the name focused', async () => {
+  test('starts with the name focused', async () => {
     await launchOnGroupList({ name: 'Hearts' });
 
     pressButton('New group');
@@ -48,17 +45,15 @@ describe('a new group', () => {
     expect(screen.getByLabelText('Group name')).toHaveProp('autoFocus', true);
   });
 
-  it('opens on its board', async () => {
+  test('opens on its board', async () => {
     await launchOnNewGroup();
 
     pressButton('Save');
 
-    expect(
-      screen.getByRole('button', { name: 'Add a counter' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Add a counter')).toBeOnTheScreen();
   });
 
-  it('is on the list after Back', async () => {
+  test('is on the list after Back', async () => {
     await launchOnNewGroup();
 
     pressButton('Save');
@@ -67,7 +62,7 @@ describe('a new group', () => {
     expect(getGroupRow('Rummy')).toHaveAccessibleName(/0 counters/);
   });
 
-  it("is saved by the keyboard's return key", async () => {
+  test("is saved by the keyboard's return key", async () => {
     const services = await launchOnNewGroup();
 
     fireEvent(screen.getByLabelText('Group name'), 'submitEditing');
@@ -75,19 +70,14 @@ describe('a new group', () => {
     expect(readStoredGroups(services)).toMatchObject([{ name: 'Rummy' }]);
   });
 
-  it('is stored once when Save is pressed twice', async () => {
+  test('is stored once when Save is pressed twice', async () => {
     const services = await launchOnNewGroup();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-
-    act(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    pressButtonTwice('Save');
 
     expect(readStoredGroups(services)).toHaveLength(1);
   });
 
-  it('stores the sort mode and the game rules', async () => {
+  test('stores the sort mode and the game rules', async () => {
     const services = await launchOnNewGroup();
 
     selectOption('High to low');
@@ -95,7 +85,7 @@ describe('a new group', () => {
     selectOption('Lowest');
     fillField('Starting score', '-20');
     fillField('Target score', '100');
-    fireEvent.press(screen.getByRole('switch', { name: 'Track rounds' }));
+    toggleSwitch('Track rounds');
     pressButton('Save');
 
     expect(readStoredGroups(services)).toMatchObject([
@@ -109,7 +99,7 @@ describe('a new group', () => {
     ]);
   });
 
-  it('keeps its draft when the write fails', async () => {
+  test('keeps its draft when the write fails', async () => {
     const { database } = await launchOnNewGroup();
     database.failStatements(/^INSERT/);
 
@@ -119,7 +109,7 @@ describe('a new group', () => {
     expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Rummy');
   });
 
-  it('asks before a typed name is discarded', async () => {
+  test('asks before a typed name is discarded', async () => {
     await launchOnNewGroup();
 
     pressButton('Close');
@@ -129,7 +119,7 @@ describe('a new group', () => {
 });
 
 describe('validation', () => {
-  it.each([
+  test.each([
     ['   ', 'Enter a name.'],
     ['a'.repeat(41), 'Use 40 characters or fewer.'],
   ])('refuses the name %j', async (groupName, expectedError) => {
@@ -141,7 +131,7 @@ describe('validation', () => {
     expect(readStoredGroups(services)).toEqual([]);
   });
 
-  it('removes an error once its field is corrected', async () => {
+  test('removes an error once its field is corrected', async () => {
     await launchOnNewGroup('');
     pressButton('Save');
 
@@ -150,7 +140,7 @@ describe('validation', () => {
     expect(screen.queryByText('Enter a name.')).toBeNull();
   });
 
-  it('expands Game rules to show an error in it', async () => {
+  test('expands Game rules to show an error in it', async () => {
     await launchOnNewGroup();
     pressButton('Game rules');
     fillField('Target score', '0');
@@ -165,14 +155,14 @@ describe('validation', () => {
 });
 
 describe('a stored group', () => {
-  it('summarizes its collapsed game rules', async () => {
+  test('summarizes its collapsed game rules', async () => {
     await launchOnStoredGroup({ initialScore: 20, targetScore: 0 });
 
-    expect(screen.getByRole('button', { name: 'Game rules' })).toBeCollapsed();
+    expect(getButton('Game rules')).toBeCollapsed();
     expect(screen.getByText('Highest wins · From 20 · To 0')).toBeOnTheScreen();
   });
 
-  it('returns to the board when edited from the board', async () => {
+  test('returns to the board when edited from the board', async () => {
     await launchOnStoredGroup();
 
     fillField('Group name', 'Gin');
@@ -181,17 +171,17 @@ describe('a stored group', () => {
     expect(screen.getByRole('heading', { name: 'Gin' })).toBeOnTheScreen();
   });
 
-  it('returns to the list when renamed from the list', async () => {
+  test('returns to the list when renamed from the list', async () => {
     await launchOnGroupList({ name: 'Rummy' });
 
-    runGroupRowAction('Rummy', 'Rename');
+    runAccessibilityAction(getGroupRow('Rummy'), 'Rename');
     fillField('Group name', 'Gin');
     pressButton('Save');
 
     expect(getGroupRow('Gin')).toBeOnTheScreen();
   });
 
-  it('closes without a question when nothing changed', async () => {
+  test('closes without a question when nothing changed', async () => {
     await launchOnStoredGroup();
 
     pressButton('Close');
@@ -220,13 +210,13 @@ describe('a stored group', () => {
         return services;
       }
 
-      it('says what saving will do', async () => {
+      test('says what saving will do', async () => {
         await launchWithNewInitialScore();
 
         expect(screen.getByText(expectedHelp)).toBeOnTheScreen();
       });
 
-      it(`stores the scores ${expectedScores.join(', ')}`, async () => {
+      test(`stores the scores ${expectedScores.join(', ')}`, async () => {
         const services = await launchWithNewInitialScore();
 
         pressButton('Save');

@@ -1,29 +1,28 @@
 import {
   advanceTime,
   flushPromises,
+  getAccessibleNames,
+  getButton,
   getGroupRow,
+  INCLUDE_HIDDEN,
   launchFivebar,
   launchOnBoard,
   launchOnGroupList,
   pressButton,
   readStoredTables,
-  runGroupRowAction,
+  runAccessibilityAction,
+  simulateAppState,
 } from '@fivebar/test/support';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
 const RUMMY = { name: 'Rummy', counters: ['Ana', 'Ben'], scores: [4, 9] };
 const HEARTS = { name: 'Hearts', counters: ['Chloé'] };
-const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function getListedGroupNames() {
-  return screen
-    .queryAllByRole('button', { name: /, updated / })
-    .map(
-      ({ props }) =>
-        (props.accessibilityLabel ?? props['aria-label']).split(', ')[0],
-    );
+  return getAccessibleNames('button', { name: /, updated / }).map(
+    (name) => name.split(', ')[0],
+  );
 }
 
 function getGroupListQueries(statements) {
@@ -31,23 +30,23 @@ function getGroupListQueries(statements) {
 }
 
 describe('without groups', () => {
-  it('shows the empty state', async () => {
+  test('shows the empty state', async () => {
     await launchFivebar();
 
     expect(screen.getByText('No groups yet')).toBeOnTheScreen();
   });
 
-  it('opens the restore sheet for a picked file', async () => {
+  test('opens the restore sheet for a picked file', async () => {
     const { documentPicker } = await launchFivebar();
     documentPicker.setPickedFile('not a backup');
 
     pressButton('Restore a backup');
     await flushPromises();
 
-    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+    expect(getButton('Close')).toBeOnTheScreen();
   });
 
-  it('stays on the list when the picker is canceled', async () => {
+  test('stays on the list when the picker is canceled', async () => {
     await launchFivebar();
 
     pressButton('Restore a backup');
@@ -58,7 +57,7 @@ describe('without groups', () => {
 });
 
 describe('a row', () => {
-  it('names the group, its leader, its counter count and its updated time', async () => {
+  test('names the group, its leader, its counter count and its updated time', async () => {
     await launchOnGroupList(RUMMY);
 
     expect(getGroupRow('Rummy')).toHaveAccessibleName(
@@ -66,23 +65,21 @@ describe('a row', () => {
     );
   });
 
-  it('shows "0 counters" for a group without counters', async () => {
+  test('shows "0 counters" for a group without counters', async () => {
     await launchOnGroupList({ name: 'Rummy' });
 
     expect(screen.getByText(/^0 counters/)).toBeOnTheScreen();
   });
 
-  it("opens its group's board", async () => {
+  test("opens its group's board", async () => {
     await launchOnGroupList(RUMMY, HEARTS);
 
     fireEvent.press(getGroupRow('Rummy'));
 
-    expect(
-      screen.getByRole('button', { name: 'Ben score 9' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Ben score 9')).toBeOnTheScreen();
   });
 
-  it('reports a group that cannot be read', async () => {
+  test('reports a group that cannot be read', async () => {
     const { database } = await launchOnGroupList(RUMMY);
     database.failStatements(/FROM counters/);
 
@@ -91,7 +88,7 @@ describe('a row', () => {
     expect(screen.getByText("Couldn't open that group.")).toBeOnTheScreen();
   });
 
-  it('moves to the top when its group is updated', async () => {
+  test('moves to the top when its group is updated', async () => {
     await launchOnGroupList(RUMMY, HEARTS);
     await advanceTime(1000);
     fireEvent.press(getGroupRow('Rummy'));
@@ -102,7 +99,7 @@ describe('a row', () => {
     expect(getListedGroupNames()).toEqual(['Rummy', 'Hearts']);
   });
 
-  it('is not rendered when it is far below the screen', async () => {
+  test('is not rendered when it is far below the screen', async () => {
     const groups = Array.from({ length: 100 }, (_, index) => ({
       name: `Group ${index}`,
     }));
@@ -115,29 +112,29 @@ describe('a row', () => {
 });
 
 describe('Delete', () => {
-  it('changes nothing when canceled', async () => {
+  test('changes nothing when canceled', async () => {
     const services = await launchOnGroupList(RUMMY);
     const expectedTables = readStoredTables(services);
 
-    runGroupRowAction('Rummy', 'Delete');
+    runAccessibilityAction(getGroupRow('Rummy'), 'Delete');
     pressButton('Cancel');
 
     expect(readStoredTables(services)).toEqual(expectedTables);
   });
 
-  it('removes only that row', async () => {
+  test('removes only that row', async () => {
     await launchOnGroupList(RUMMY, HEARTS);
 
-    runGroupRowAction('Rummy', 'Delete');
+    runAccessibilityAction(getGroupRow('Rummy'), 'Delete');
     pressButton('Delete group');
 
     expect(getListedGroupNames()).toEqual(['Hearts']);
   });
 
-  it("removes the group's counters and results", async () => {
+  test("removes the group's counters and results", async () => {
     const services = await launchOnGroupList({ ...RUMMY, results: [[1, 2]] });
 
-    runGroupRowAction('Rummy', 'Delete');
+    runAccessibilityAction(getGroupRow('Rummy'), 'Delete');
     pressButton('Delete group');
 
     expect(readStoredTables(services)).toMatchObject({
@@ -146,20 +143,20 @@ describe('Delete', () => {
     });
   });
 
-  it('of the last group shows the empty state', async () => {
+  test('of the last group shows the empty state', async () => {
     await launchOnGroupList(RUMMY);
 
-    runGroupRowAction('Rummy', 'Delete');
+    runAccessibilityAction(getGroupRow('Rummy'), 'Delete');
     pressButton('Delete group');
 
     expect(screen.getByText('No groups yet')).toBeOnTheScreen();
   });
 
-  it('keeps the row and says so when the write fails', async () => {
+  test('keeps the row and says so when the write fails', async () => {
     const { database } = await launchOnGroupList(RUMMY);
     database.failStatements(/^DELETE/);
 
-    runGroupRowAction('Rummy', 'Delete');
+    runAccessibilityAction(getGroupRow('Rummy'), 'Delete');
     pressButton('Delete group');
 
     expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
@@ -168,13 +165,13 @@ describe('Delete', () => {
 });
 
 describe('below the board', () => {
-  it('renders nothing on a launch to the board', async () => {
+  test('renders nothing on a launch to the board', async () => {
     await launchOnBoard(RUMMY);
 
     expect(screen.queryByText('Groups', INCLUDE_HIDDEN)).toBeNull();
   });
 
-  it('queries once, when it is shown again, and not on a score tap', async () => {
+  test('queries once, when it is shown again, and not on a score tap', async () => {
     const { database } = await launchOnGroupList(RUMMY);
     fireEvent.press(getGroupRow('Rummy'));
     const statements = database.recordStatements();
@@ -186,7 +183,7 @@ describe('below the board', () => {
     expect(getGroupListQueries(statements)).toHaveLength(1);
   });
 
-  it('shows the new score after Back', async () => {
+  test('shows the new score after Back', async () => {
     await launchOnBoard(RUMMY);
 
     pressButton('Add 1 to Ben');
@@ -195,7 +192,7 @@ describe('below the board', () => {
     expect(getGroupRow('Rummy')).toHaveAccessibleName(/Ben leads with 10/);
   });
 
-  it('shows the new score as soon as a back swipe reveals it', async () => {
+  test('shows the new score as soon as a back swipe reveals it', async () => {
     await launchOnBoard(RUMMY);
     pressButton('Add 1 to Ben');
     const [listScreen] = screen.UNSAFE_getAllByType(ScreenStackItem);
@@ -208,16 +205,12 @@ describe('below the board', () => {
   });
 });
 
-it('refreshes the updated times on return from the background', async () => {
-  AppState.addEventListener.mockClear();
+test('refreshes the updated times on return from the background', async () => {
+  const returnToForeground = simulateAppState();
   await launchOnGroupList(RUMMY);
   jest.setSystemTime(Date.now() + 5 * 60_000);
 
-  act(() => {
-    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-      if (eventName === 'change') listener('active');
-    }
-  });
+  returnToForeground();
 
   expect(screen.getByText('2 counters · 5 minutes ago')).toBeOnTheScreen();
 });

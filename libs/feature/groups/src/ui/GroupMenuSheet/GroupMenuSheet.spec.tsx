@@ -1,4 +1,5 @@
 import {
+  fillField,
   getGroupRow,
   launchOnGroupList,
   pressButton,
@@ -20,7 +21,7 @@ test('Rename edits the group and returns to the list', async () => {
   await launchOnGroupMenu();
 
   pressButton('Rename');
-  fireEvent.changeText(screen.getByLabelText('Group name'), 'Gin');
+  fillField('Group name', 'Gin');
   pressButton('Save');
 
   expect(getGroupRow('Gin')).toBeOnTheScreen();

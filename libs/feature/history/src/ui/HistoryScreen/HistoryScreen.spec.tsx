@@ -2,11 +2,14 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   addSampleGroup,
   getAccessibleNames,
+  getButton,
+  INCLUDE_HIDDEN,
   launchOnBoard,
   launchWithData,
   pressButton,
+  runAccessibilityAction,
   saveResult,
-  selectSegment,
+  selectOption,
   setScores,
 } from '@fivebar/test/support';
 
@@ -50,9 +53,7 @@ function getResultRowTexts() {
 }
 
 function deleteResultRow(name) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Delete' },
-  });
+  runAccessibilityAction(getButton(name), 'Delete');
 }
 
 describe('Results', () => {
@@ -64,9 +65,7 @@ describe('Results', () => {
   test('returns to the board from the empty state', async () => {
     await openHistory([]);
     pressButton('Back to the board');
-    expect(
-      screen.getByRole('button', { name: 'Add 1 to Ana' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Add 1 to Ana')).toBeOnTheScreen();
   });
 
   test('lists the winner and date of each result, newest first', async () => {
@@ -114,10 +113,10 @@ describe('Results', () => {
       { counters: [{ name: 'Ana', emoji: '🦊' }] },
       { showEmoji },
     );
-    const row = screen.getByRole('button', { name: RESULT_NAME });
-    expect(
-      within(row).queryAllByText('🦊', { includeHiddenElements: true }),
-    ).toHaveLength(showEmoji ? 1 : 0);
+    const row = getButton(RESULT_NAME);
+    expect(within(row).queryAllByText('🦊', INCLUDE_HIDDEN)).toHaveLength(
+      showEmoji ? 1 : 0,
+    );
   });
 
   test('deletes a result through its accessibility action', async () => {
@@ -159,7 +158,7 @@ describe('Standings', () => {
 
   test('shows wins, games, average and best score, most wins first', async () => {
     await openHistory(RESULTS);
-    selectSegment('Standings');
+    selectOption('Standings');
     expect(getAccessibleNames('group')).toEqual([
       'Ben, 2 wins in 3 games, average 10.3, best 20',
       'Ana, 1 win in 3 games, average 15, best 30',
@@ -168,7 +167,7 @@ describe('Standings', () => {
 
   test('shows the lowest score as best when the lowest score wins', async () => {
     await openHistory(RESULTS, { winnerRule: 'lowest' });
-    selectSegment('Standings');
+    selectOption('Standings');
     expect(getAccessibleNames('group')[0]).toBe(
       'Ana, 2 wins in 3 games, average 15, best 5',
     );
@@ -184,13 +183,13 @@ describe('Standings', () => {
       statements.filter(({ sql }) => sql.includes('winCount')).length;
     pressButton('History');
     expect(countStandingsQueries()).toBe(0);
-    selectSegment('Standings');
+    selectOption('Standings');
     expect(countStandingsQueries()).toBe(1);
   });
 
   test('shows the empty state without results', async () => {
     await openHistory([]);
-    selectSegment('Standings');
+    selectOption('Standings');
     expect(screen.getByText('No standings yet')).toBeOnTheScreen();
   });
 });

@@ -4,12 +4,15 @@ import {
   addSampleGroup,
   flushPromises,
   getAccessibleNames,
+  getButton,
+  getOption,
+  INCLUDE_HIDDEN,
   launchOnBoard,
   launchWithData,
   playRounds,
   pressButton,
   saveResult,
-  selectSegment,
+  selectOption,
 } from '@fivebar/test/support';
 
 const RESULT_NAME = /^(won|tied)$/;
@@ -37,7 +40,7 @@ async function openResultRounds(rounds, group = {}) {
     saveResult(store);
   });
   navigateToResult();
-  selectSegment('Rounds');
+  selectOption('Rounds');
 }
 
 function getImage() {
@@ -76,7 +79,7 @@ describe('Rankings', () => {
 describe('Chart', () => {
   test('labels each bar with its name and score', async () => {
     await openResult({ results: [[-4, 7]] });
-    selectSegment('Chart');
+    selectOption('Chart');
     expect(getAccessibleNames('listitem')).toEqual(['Ben, 7', 'Ana, −4']);
   });
 
@@ -87,7 +90,7 @@ describe('Chart', () => {
     'draws $expectedBarCount bars for $scores',
     async ({ scores, expectedBarCount }) => {
       await openResult({ results: [scores] });
-      selectSegment('Chart');
+      selectOption('Chart');
       expect(screen.queryAllByTestId('chart-bar')).toHaveLength(
         expectedBarCount,
       );
@@ -102,10 +105,10 @@ describe.each(['Rankings', 'Chart'])('emoji in %s', (view) => {
       { name: 'Ben', emoji: '🐝' },
     ];
     await openResult({ counters }, { showEmoji });
-    selectSegment(view);
-    expect(
-      getImage().queryAllByText(/🦊|🐝/, { includeHiddenElements: true }),
-    ).toHaveLength(showEmoji ? 2 : 0);
+    selectOption(view);
+    expect(getImage().queryAllByText(/🦊|🐝/, INCLUDE_HIDDEN)).toHaveLength(
+      showEmoji ? 2 : 0,
+    );
   });
 });
 
@@ -142,7 +145,7 @@ describe('Rounds', () => {
     expect(
       screen.getByText('This table is too large to share as an image.'),
     ).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+    expect(getButton('Share')).toBeDisabled();
   });
 });
 
@@ -157,7 +160,7 @@ describe('Share', () => {
 
   test('shares a PNG named after the selected view', async () => {
     const { fileSharing } = await openResult();
-    selectSegment('Chart');
+    selectOption('Chart');
     await pressShare();
     expect(fileSharing.sharedFiles).toEqual([
       {
@@ -175,7 +178,7 @@ describe('Share', () => {
       .spyOn(viewCapture, 'capturePng')
       .mockReturnValue(new Promise(() => {}));
     await pressShare();
-    expect(screen.getByRole('button', { name: 'Share' })).toBeBusy();
+    expect(getButton('Share')).toBeBusy();
   });
 
   test('shows no message when the share sheet closes', async () => {
@@ -189,10 +192,10 @@ describe('Share', () => {
     jest
       .spyOn(viewCapture, 'capturePng')
       .mockRejectedValue(new Error('E_UNABLE_TO_SNAPSHOT'));
-    selectSegment('Chart');
+    selectOption('Chart');
     await pressShare();
     expect(screen.getByText("Couldn't create image")).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Chart' })).toBeChecked();
+    expect(getOption('Chart')).toBeChecked();
   });
 
   test('reports that sharing is unavailable', async () => {
@@ -218,7 +221,7 @@ describe('Delete', () => {
     await openResult();
     pressButton('Delete result');
     pressButton('Undo');
-    expect(screen.getByRole('button', { name: 'Ana' })).toBeOnTheScreen();
+    expect(getButton('Ana')).toBeOnTheScreen();
   });
 
   test('stays on the result when the write fails', async () => {

@@ -1,11 +1,14 @@
 import {
   advanceTime,
+  getButton,
+  getOption,
   launchOnBoard,
   openKeypad,
   pressButton,
   pressDigits,
+  queryButton,
   readStoredScores,
-  selectRadio,
+  selectOption,
 } from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 
@@ -33,7 +36,7 @@ test('Apply & next visits each counter once, wrapping from the last to the first
 test('Apply & next follows the order at opening while auto-sort reorders the board', async () => {
   await launchOnBoard({ counters, sortMode: 'desc', scores: [1, 2, 3] });
   openKeypad('Cy');
-  selectRadio('Subtract');
+  selectOption('Subtract');
   applyAndSelectNext('9');
   expectSelectedCounter('Ben');
 });
@@ -41,9 +44,9 @@ test('Apply & next follows the order at opening while auto-sort reorders the boa
 test('Apply & next keeps the mode', async () => {
   await launchOnBoard({ counters });
   openKeypad('Ana');
-  selectRadio('Subtract');
+  selectOption('Subtract');
   applyAndSelectNext('5');
-  expect(screen.getByRole('radio', { name: 'Subtract' })).toBeChecked();
+  expect(getOption('Subtract')).toBeChecked();
 });
 
 test('Apply & next stays on the counter when the write fails', async () => {
@@ -58,7 +61,7 @@ test('Apply & next is disabled for an entry of 0 in Add mode', async () => {
   await launchOnBoard({ counters });
   openKeypad('Ana');
   pressDigits('0');
-  expect(screen.getByRole('button', { name: 'Apply & next' })).toBeDisabled();
+  expect(getButton('Apply & next')).toBeDisabled();
 });
 
 test('Apply & next is absent on the last counter not yet visited', async () => {
@@ -66,13 +69,13 @@ test('Apply & next is absent on the last counter not yet visited', async () => {
   openKeypad('Ben');
   applyAndSelectNext('5');
   pressDigits('5');
-  expect(screen.queryByRole('button', { name: 'Apply & next' })).toBeNull();
+  expect(queryButton('Apply & next')).toBeNull();
 });
 
 test('Skip is absent in a group of one counter', async () => {
   await launchOnBoard({ counters: ['Ana'] });
   openKeypad('Ana');
-  expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
+  expect(queryButton('Skip')).toBeNull();
 });
 
 test('Skip selects the next counter without a change', async () => {

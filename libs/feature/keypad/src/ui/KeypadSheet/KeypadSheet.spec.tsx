@@ -1,15 +1,19 @@
 import {
+  addSampleGroup,
+  getButton,
+  getOption,
   launchOnBoard,
   launchWithData,
-  addSampleGroup,
   openKeypad,
   playRounds,
   pressButton,
+  pressButtonTwice,
   pressDigits,
+  queryButton,
   readStoredScores,
-  selectRadio,
+  selectOption,
 } from '@fivebar/test/support';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 async function launchKeypad(score = 17) {
@@ -21,12 +25,11 @@ async function launchKeypad(score = 17) {
   return services;
 }
 
-const getButton = (name) => screen.getByRole('button', { name });
-const queryKeypad = () => screen.queryByRole('button', { name: 'Backspace' });
+const queryKeypad = () => queryButton('Backspace');
 
 test('opens in Add mode', async () => {
   await launchKeypad();
-  expect(screen.getByRole('radio', { name: 'Add' })).toBeChecked();
+  expect(getOption('Add')).toBeChecked();
 });
 
 test('shows the current score while the entry is empty', async () => {
@@ -58,7 +61,7 @@ test.each([
   ['Set', 22],
 ])('%s 22 changes 17 to %d', async (mode, expectedScore) => {
   const services = await launchKeypad();
-  selectRadio(mode);
+  selectOption(mode);
   pressDigits('22');
   pressButton('Apply');
   expect(readStoredScores(services)).toEqual([expectedScore, 0]);
@@ -66,7 +69,7 @@ test.each([
 
 test('Set accepts a negative score', async () => {
   const services = await launchKeypad();
-  selectRadio('Set');
+  selectOption('Set');
   pressButton('Toggle minus sign');
   pressDigits('15');
   pressButton('Apply');
@@ -77,7 +80,7 @@ test.each(['Add', 'Subtract'])(
   'disables the minus toggle in %s mode',
   async (mode) => {
     await launchKeypad();
-    selectRadio(mode);
+    selectOption(mode);
     expect(getButton('Toggle minus sign')).toBeDisabled();
   },
 );
@@ -85,11 +88,7 @@ test.each(['Add', 'Subtract'])(
 test('Apply pressed twice changes the score once and returns to the board', async () => {
   await launchKeypad();
   pressDigits('5');
-  const applyButton = getButton('Apply');
-  act(() => {
-    fireEvent.press(applyButton);
-    fireEvent.press(applyButton);
-  });
+  pressButtonTwice('Apply');
   expect(getButton('Ana score 22')).toBeVisible();
 });
 
@@ -143,7 +142,7 @@ describe('a chip', () => {
     ['Set', '=25'],
   ])('in %s mode is labeled %s', async (mode, expectedLabel) => {
     await launchKeypad();
-    selectRadio(mode);
+    selectOption(mode);
     expect(getButton('Quick value 25')).toHaveTextContent(expectedLabel);
   });
 
@@ -153,7 +152,7 @@ describe('a chip', () => {
     ['Set', 25],
   ])('of 25 in %s mode changes 17 to %d', async (mode, expectedScore) => {
     const services = await launchKeypad();
-    selectRadio(mode);
+    selectOption(mode);
     pressButton('Quick value 25');
     expect(readStoredScores(services)).toEqual([expectedScore, 0]);
   });
@@ -195,7 +194,7 @@ describe('opened from a cell of the rounds table', () => {
 
   test("Set replaces the cell's score, not the total", async () => {
     const services = await launchOnFirstRoundCell();
-    selectRadio('Set');
+    selectOption('Set');
     pressDigits('15');
     pressButton('Apply');
     expect(readStoredScores(services)).toEqual([45, 60]);

@@ -1,8 +1,11 @@
 import {
   addSampleGroup,
+  getAccessibleNames,
+  getButton,
   launchWithData,
   openKeypad,
   pressButton,
+  runAccessibilityAction,
 } from '@fivebar/test/support';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -17,8 +20,7 @@ async function launchQuickValues(quickValues = [5, 10, 25]) {
 }
 
 const getField = () => screen.getByLabelText('New quick value');
-const getHandle = (value) =>
-  screen.getByRole('button', { name: `Reorder ${value}` });
+const getHandle = (value) => getButton(`Reorder ${value}`);
 
 function addValue(text) {
   fireEvent.changeText(getField(), text);
@@ -27,8 +29,7 @@ function addValue(text) {
 
 function expectChipsAfterClosing(expectedValues) {
   pressButton('Close');
-  const chips = screen.getAllByRole('button', { name: /^Quick value/ });
-  expect(chips.map(({ props }) => props.accessibilityLabel)).toEqual(
+  expect(getAccessibleNames('button', { name: /^Quick value/ })).toEqual(
     expectedValues.map((value) => `Quick value ${value}`),
   );
 }
@@ -56,9 +57,7 @@ test.each([
   ['Move down', [5, 25, 10]],
 ])('%s on 10 orders the chips as %j', async (actionName, expectedValues) => {
   await launchQuickValues();
-  fireEvent(getHandle(10), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  runAccessibilityAction(getHandle(10), actionName);
   expectChipsAfterClosing(expectedValues);
 });
 

@@ -2,11 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   addSampleGroup,
   getAccessibleNames,
+  getButton,
   launchWithData,
   playRounds,
   pressButton,
   readStoredScores,
-  selectSegment,
+  selectBoardMenuRow,
+  selectOption,
   setScores,
 } from '@fivebar/test/support';
 
@@ -24,11 +26,6 @@ function launchWithRounds(rounds, group = {}) {
   });
 }
 
-function openScoreLog() {
-  pressButton('Menu');
-  pressButton('Score log');
-}
-
 async function openRounds(rounds, group = {}) {
   const services = await launchWithRounds(rounds, group);
   pressButton(`Round ${rounds.length}`);
@@ -38,14 +35,14 @@ async function openRounds(rounds, group = {}) {
 describe('Changes', () => {
   test('shows the empty state before the first change', async () => {
     await launchWithRounds([], { tracksRounds: false });
-    openScoreLog();
+    selectBoardMenuRow('Score log');
     expect(screen.getByText('No score changes yet')).toBeOnTheScreen();
   });
 
   test('lists who, delta, new total and time, newest first', async () => {
     await launchWithRounds([], { tracksRounds: false, scores: [10, 4] });
     pressButton('Subtract 1 from Ana');
-    openScoreLog();
+    selectBoardMenuRow('Score log');
     expect(getAccessibleNames('group')).toEqual([
       expect.stringMatching(/^Ana −1, total 9, 9:42\sPM$/),
       expect.stringMatching(/^Ben \+4, total 4, 9:42\sPM$/),
@@ -59,7 +56,7 @@ describe('Changes', () => {
       jest.setSystemTime(new Date(2027, 0, 11, 0, 5));
       setScores(store, [3, 4]);
     });
-    openScoreLog();
+    selectBoardMenuRow('Score log');
     const headings = screen.getAllByRole('heading', { name: /2027$/ });
     expect(headings.map(({ props }) => props.children)).toEqual([
       'Jan 11, 2027',
@@ -69,7 +66,7 @@ describe('Changes', () => {
 
   test('loads 30 changes per page', async () => {
     await launchWithRounds(new Array(40).fill([1, 2]));
-    openScoreLog();
+    selectBoardMenuRow('Score log');
     expect(screen.getByTestId('change-list').props.data).toHaveLength(30);
     fireEvent(screen.getByTestId('change-list'), 'endReached');
     expect(screen.getByTestId('change-list').props.data).toHaveLength(60);
@@ -77,7 +74,7 @@ describe('Changes', () => {
 
   test('is reachable from Rounds', async () => {
     await openRounds([[5]]);
-    selectSegment('Changes');
+    selectOption('Changes');
     expect(getAccessibleNames('group')).toEqual([
       expect.stringMatching(/^Ana \+5, total 5, .* · Round 1$/),
     ]);
@@ -90,7 +87,7 @@ describe('Rounds', () => {
     { reason: 'there are no counters', group: { counters: [] } },
   ])('is absent when $reason', async ({ group }) => {
     await launchWithRounds([], group);
-    openScoreLog();
+    selectBoardMenuRow('Score log');
     expect(
       screen.getByRole('heading', { name: 'Score log' }),
     ).toBeOnTheScreen();
@@ -128,9 +125,7 @@ describe('Rounds', () => {
   test('Next round adds an empty row', async () => {
     await openRounds([[25, 60]]);
     pressButton('Next round');
-    expect(
-      screen.getByRole('button', { name: 'Ana, round 2: 0' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Ana, round 2: 0')).toBeOnTheScreen();
   });
 
   describe('after a cell is corrected on the Keypad', () => {
@@ -142,7 +137,7 @@ describe('Rounds', () => {
         [70, 35],
       ]);
       pressButton('Ben, round 1: 60');
-      selectSegment('Set');
+      selectOption('Set');
       pressButton('6');
       pressButton('Apply');
     });

@@ -1,5 +1,5 @@
 import { CUSTOM_COLOR_OPTIONS } from '@fivebar/shared-domain';
-import { launchWithData, pressButton } from '@fivebar/test/support';
+import { getOption, launchWithData, pressButton } from '@fivebar/test/support';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const WHITE = '#FFFFFF';
@@ -84,5 +84,5 @@ test('Use this palette makes the Custom palette the active one', async () => {
   await launchOnEditor([BLACK]);
   pressButton('Use this palette');
   pressButton('Back');
-  expect(screen.getByRole('radio', { name: 'Custom' })).toBeChecked();
+  expect(getOption('Custom')).toBeChecked();
 });

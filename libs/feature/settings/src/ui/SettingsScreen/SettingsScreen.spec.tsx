@@ -2,18 +2,14 @@ import {
   addSampleGroup,
   advanceTime,
   flushPromises,
-  launchFivebar,
+  getOption,
+  launchOnSettings,
   launchWithData,
   pressButton,
   relaunchFivebar,
+  toggleSwitch,
 } from '@fivebar/test/support';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-async function launchOnSettings() {
-  const services = await launchFivebar();
-  pressButton('Settings');
-  return services;
-}
 
 function readStoredSettings({ database }) {
   return database.executeSql('SELECT * FROM settings')[0];
@@ -29,8 +25,8 @@ function getDarkOptions() {
 
 test('a fresh install shows the default settings', async () => {
   await launchOnSettings();
-  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
-  expect(screen.getByRole('radio', { name: 'Rainbow' })).toBeChecked();
+  expect(getOption('System')).toBeChecked();
+  expect(getOption('Rainbow')).toBeChecked();
   expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(4);
   expect(
     screen.getByRole('switch', { name: 'Compact layout' }),
@@ -46,7 +42,7 @@ test.each([
 ])('%s changes only its own setting', async (name, changedSettings) => {
   const services = await launchOnSettings();
   const settingsBefore = readStoredSettings(services);
-  fireEvent.press(screen.getByRole('switch', { name }));
+  toggleSwitch(name);
   expect(readStoredSettings(services)).toEqual({
     ...settingsBefore,
     ...changedSettings,
@@ -70,7 +66,7 @@ test('the palette choice survives a relaunch', async () => {
 test('a toggle keeps its value when the write fails', async () => {
   const services = await launchOnSettings();
   services.database.failStatements(/INSERT INTO settings/);
-  fireEvent.press(screen.getByRole('switch', { name: 'Haptics' }));
+  toggleSwitch('Haptics');
   expect(screen.getByRole('switch', { name: 'Haptics' })).toBeChecked();
   expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
 });

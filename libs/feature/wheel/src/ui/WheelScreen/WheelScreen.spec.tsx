@@ -1,4 +1,10 @@
-import { advanceTime, launchOnBoard, pressButton } from '@fivebar/test/support';
+import {
+  advanceTime,
+  getButton,
+  INCLUDE_HIDDEN,
+  launchOnBoard,
+  pressButton,
+} from '@fivebar/test/support';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
@@ -8,7 +14,6 @@ const COUNTERS = [
   { name: 'Ben', colorHex: '#FFC83D' },
   { name: 'Chloé', colorHex: '#4FD08A' },
 ];
-const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function openWheel() {
   pressButton('Random wheel');
@@ -34,7 +39,7 @@ async function spinToIndex({ randomSource }, index, buttonName = 'Spin') {
 }
 
 describe('the slices', () => {
-  it("have the counters' colors, in position order", async () => {
+  test("have the counters' colors, in position order", async () => {
     await launchOnWheel();
 
     const fills = screen
@@ -43,13 +48,13 @@ describe('the slices', () => {
     expect(fills.join()).toContain('#FF6B5E,#FFC83D,#4FD08A');
   });
 
-  it.each(['Ana', '🦊'])('show %s', async (text) => {
+  test.each(['Ana', '🦊'])('show %s', async (text) => {
     await launchOnWheel();
 
     expect(queryWheelText(text)).not.toBeNull();
   });
 
-  it('omit emoji when they are hidden', async () => {
+  test('omit emoji when they are hidden', async () => {
     await launchOnWheel({ showEmoji: false });
 
     expect(queryWheelText('🦊')).toBeNull();
@@ -67,7 +72,7 @@ describe('a counter restored during a spin', () => {
     await advanceTime(SPIN_TIMEOUT_MS);
   }
 
-  it('is absent from that spin', async () => {
+  test('is absent from that spin', async () => {
     await restoreCounterDuringSpin();
 
     expect(screen.getByRole('img')).toHaveAccessibleName(
@@ -75,7 +80,7 @@ describe('a counter restored during a spin', () => {
     );
   });
 
-  it('joins the next spin', async () => {
+  test('joins the next spin', async () => {
     await restoreCounterDuringSpin();
 
     pressButton('Spin again');
@@ -87,7 +92,7 @@ describe('a counter restored during a spin', () => {
 });
 
 describe('a spin', () => {
-  it('shows the name at the drawn index', async () => {
+  test('shows the name at the drawn index', async () => {
     const services = await launchOnWheel();
 
     await spinToIndex(services, 2);
@@ -95,7 +100,7 @@ describe('a spin', () => {
     expect(screen.getByRole('heading', { name: 'Chloé' })).toBeOnTheScreen();
   });
 
-  it('announces the name', async () => {
+  test('announces the name', async () => {
     const services = await launchOnWheel();
 
     await spinToIndex(services, 1);
@@ -105,7 +110,7 @@ describe('a spin', () => {
     ]);
   });
 
-  it('plays one haptic', async () => {
+  test('plays one haptic', async () => {
     const services = await launchOnWheel();
 
     await spinToIndex(services, 0);
@@ -113,7 +118,7 @@ describe('a spin', () => {
     expect(services.haptics.playedEvents).toEqual(['wheelStopped']);
   });
 
-  it('draws the index before the animation', async () => {
+  test('draws the index before the animation', async () => {
     const { randomSource } = await launchOnWheel();
     randomSource.queuedValues.push(1);
 
@@ -122,16 +127,16 @@ describe('a spin', () => {
     expect(randomSource.queuedValues).toEqual([]);
   });
 
-  it('still runs after 3 seconds', async () => {
+  test('still runs after 3 seconds', async () => {
     await launchOnWheel();
 
     pressButton('Spin');
     await advanceTime(3000);
 
-    expect(screen.getByRole('button', { name: 'Spin' })).toBeDisabled();
+    expect(getButton('Spin')).toBeDisabled();
   });
 
-  it('renders nothing while the wheel turns', async () => {
+  test('renders nothing while the wheel turns', async () => {
     await launchOnWheel();
     pressButton('Spin');
     const expectedProps = screen.getByRole('img').props;
@@ -142,7 +147,7 @@ describe('a spin', () => {
     expect(screen.getByRole('img').props).toBe(expectedProps);
   });
 
-  it('picks once when Spin is pressed twice', async () => {
+  test('picks once when Spin is pressed twice', async () => {
     const { screenReader } = await launchOnWheel();
 
     pressButton('Spin');
@@ -152,7 +157,7 @@ describe('a spin', () => {
     expect(screenReader.announcements).toHaveLength(1);
   });
 
-  it('announces a name that is picked twice in a row both times', async () => {
+  test('announces a name that is picked twice in a row both times', async () => {
     const services = await launchOnWheel();
 
     await spinToIndex(services, 0);
@@ -164,7 +169,7 @@ describe('a spin', () => {
     ]);
   });
 
-  it('announces nothing after the screen is left', async () => {
+  test('announces nothing after the screen is left', async () => {
     const { screenReader } = await launchOnWheel();
     pressButton('Spin');
     await advanceTime(1000);

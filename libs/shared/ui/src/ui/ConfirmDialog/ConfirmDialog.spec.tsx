@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  pressButton,
+  queryButton,
   renderRoute,
   simulateAndroidBackButton,
-} from '@fivebar/test/renderRoute';
+} from '@fivebar/test/support';
+import { act } from '@testing-library/react-native';
 import { ScreenContainer } from '../ScreenContainer/ScreenContainer';
 import { ScreenHeader } from '../ScreenHeader/ScreenHeader';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -30,8 +32,8 @@ afterEach(() => jest.restoreAllMocks());
 test('two presses on confirm call onConfirm once', () => {
   const { onConfirm } = renderOpenDialog();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Reset' }));
+  pressButton('Reset');
+  pressButton('Reset');
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
 });
@@ -39,7 +41,7 @@ test('two presses on confirm call onConfirm once', () => {
 test('Cancel closes the dialog without confirming', () => {
   const { onClose, onConfirm } = renderOpenDialog();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  pressButton('Cancel');
 
   expect(onClose).toHaveBeenCalledTimes(1);
   expect(onConfirm).not.toHaveBeenCalled();
@@ -59,5 +61,5 @@ test('Android back closes the dialog', () => {
 test('an open dialog hides the screen from screen readers', () => {
   renderOpenDialog();
 
-  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  expect(queryButton('Back')).toBeNull();
 });

@@ -1,6 +1,6 @@
+import { renderRoute } from '@fivebar/test/support';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { I18nManager } from 'react-native';
-import { renderRoute } from '@fivebar/test/renderRoute';
 import { RoundsTable } from './RoundsTable';
 
 /** Beyond the end of the table on both axes, at any font scale. */

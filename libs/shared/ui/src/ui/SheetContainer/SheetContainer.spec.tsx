@@ -1,8 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  getButton,
+  pressButton,
+  pressButtonTwice,
   renderRoute,
   simulateAndroidBackButton,
-} from '@fivebar/test/renderRoute';
+} from '@fivebar/test/support';
+import { act, screen } from '@testing-library/react-native';
 import { useSubmitHandler } from '../../hooks/useSubmitHandler';
 import { PillButton } from '../PillButton/PillButton';
 import { SheetContainer } from './SheetContainer';
@@ -15,9 +18,6 @@ function TestSheet({ hasUnsavedChanges = false, onSave = () => {} }) {
     </SheetContainer>
   );
 }
-
-const pressButton = (name) =>
-  fireEvent.press(screen.getByRole('button', { name }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -44,7 +44,7 @@ test('Keep editing returns to the sheet', () => {
   pressButton('Close');
   pressButton('Keep editing');
 
-  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  expect(getButton('Save')).toBeOnTheScreen();
 });
 
 test('Android back asks before discarding unsaved changes', () => {
@@ -70,10 +70,7 @@ test('a submit handler that closes the sheet runs once for two presses', () => {
   const onSave = jest.fn(() => navigation.goBack());
   const navigation = renderRoute(<TestSheet onSave={onSave} />);
 
-  act(() => {
-    pressButton('Save');
-    pressButton('Save');
-  });
+  pressButtonTwice('Save');
 
   expect(onSave).toHaveBeenCalledTimes(1);
 });

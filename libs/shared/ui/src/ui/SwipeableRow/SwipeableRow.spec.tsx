@@ -1,5 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderRoute } from '@fivebar/test/renderRoute';
+import {
+  getButton,
+  queryButton,
+  renderRoute,
+  runAccessibilityAction,
+} from '@fivebar/test/support';
+import { fireEvent } from '@testing-library/react-native';
 import { SwipeableRow } from './SwipeableRow';
 
 function renderRow() {
@@ -12,7 +17,7 @@ function renderRow() {
     <SwipeableRow label="Rummy" actions={actions} onPress={onPress} />,
   );
   return {
-    row: screen.getByRole('button', { name: 'Rummy' }),
+    row: getButton('Rummy'),
     onPress,
     onDelete,
   };
@@ -29,15 +34,13 @@ test('a press on the row calls onPress', () => {
 test('a closed row exposes no action tiles', () => {
   renderRow();
 
-  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  expect(queryButton('Delete')).toBeNull();
 });
 
 test('an accessibility action calls the handler of the swipe action', () => {
   const { row, onDelete } = renderRow();
 
-  fireEvent(row, 'accessibilityAction', {
-    nativeEvent: { actionName: 'Delete' },
-  });
+  runAccessibilityAction(row, 'Delete');
 
   expect(onDelete).toHaveBeenCalledTimes(1);
 });

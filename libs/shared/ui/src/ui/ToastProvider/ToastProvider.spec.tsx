@@ -1,6 +1,10 @@
+import {
+  INCLUDE_HIDDEN,
+  pressButton,
+  renderRoute,
+} from '@fivebar/test/support';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { renderRoute } from '@fivebar/test/renderRoute';
 import { ToastOutlet } from '../ToastOutlet/ToastOutlet';
 import { ToastProvider } from './ToastProvider';
 
@@ -72,7 +76,7 @@ test('an action calls onDismiss before its own handler', () => {
     () => calls.push('onDismiss'),
   );
 
-  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  pressButton('Undo');
 
   expect(calls).toEqual(['onDismiss', 'onPress']);
 });
@@ -91,7 +95,5 @@ test('an outlet on a covered route is empty', () => {
 
   act(() => navigation.navigate('Bottom'));
 
-  expect(
-    screen.queryByText(NOTICE.message, { includeHiddenElements: true }),
-  ).toBeNull();
+  expect(screen.queryByText(NOTICE.message, INCLUDE_HIDDEN)).toBeNull();
 });
