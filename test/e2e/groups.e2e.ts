@@ -35,7 +35,7 @@ test.describe('the Groups list', () => {
     await menu.waitFor();
     await touch.release();
 
-    await tapButtons(page, 'Duplicate group');
+    await tapButtons(page, /^Duplicate group/);
     await expect(
       page.getByRole('heading', { name: 'Pub quiz copy' }),
     ).toBeVisible();

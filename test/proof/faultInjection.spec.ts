@@ -1,7 +1,7 @@
 import { readStoredScores, readStoredTables } from '../support';
 import {
   ACTIONS_WITHOUT_SQL_WRITES,
-  createStoreInPlay,
+  createStoreWithGameInProgress,
   WRITE_CASES,
 } from './writeCases';
 
@@ -20,7 +20,7 @@ function takeSnapshot({ services, state }) {
 }
 
 async function createPreparedStore(prepare) {
-  const store = await createStoreInPlay();
+  const store = await createStoreWithGameInProgress();
   await prepare?.(store);
   return store;
 }
@@ -49,7 +49,7 @@ async function runWithEachFault({ prepare, write }) {
 }
 
 test('every action that writes has a fault case', async () => {
-  const { actions } = await createStoreInPlay();
+  const { actions } = await createStoreWithGameInProgress();
   const coveredActions = WRITE_CASES.map(({ title }) => title.split(' ')[0]);
   expect(new Set([...coveredActions, ...ACTIONS_WITHOUT_SQL_WRITES])).toEqual(
     new Set(Object.keys(actions)),
@@ -99,7 +99,7 @@ describe.each([
   ['Reset all', ({ actions }) => actions.resetAllCounters(jest.fn())],
 ])('when %s meets a full database', (_description, write) => {
   async function writeUntilFull() {
-    const store = await createStoreInPlay();
+    const store = await createStoreWithGameInProgress();
     // SQLite raises a limit below the current size to the current size.
     store.services.database.executeSql('PRAGMA max_page_count = 1');
     for (let attempt = 0; attempt < 1000; attempt++) {
@@ -128,7 +128,7 @@ describe.each([
 });
 
 test('a failed ROLLBACK does not let a later write commit the failed one', async () => {
-  const store = await createStoreInPlay();
+  const store = await createStoreWithGameInProgress();
   const expectedScores = readStoredScores(store.services);
   const stopFailing = store.services.database.failStatements(/COMMIT|ROLLBACK/);
   store.actions.tapCounter(store.counterId, 1);

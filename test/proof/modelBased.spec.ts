@@ -59,7 +59,7 @@ function readStoredGroup({ executeSql }, groupId) {
   };
 }
 
-function expectGroupToAgree({ services, state }, group) {
+function expectGroupToMatchModel({ services, state }, group) {
   const expectedGroup = getExpectedGroup(group);
   const storedGroup = readStoredGroup(services.database, group.id);
   expect(storedGroup).toMatchObject(expectedGroup);
@@ -70,7 +70,7 @@ function expectGroupToAgree({ services, state }, group) {
   expect(board.latestChange).toEqual(storedGroup.changes.at(-1) ?? null);
 }
 
-function expectEverythingToAgree({ services, state }, groups, preferences) {
+function expectAllDataToMatchModel({ services, state }, groups, preferences) {
   const { database, logger } = services;
   const storedGroups = database
     .executeSql('SELECT id FROM counter_groups ORDER BY createdAt')
@@ -121,12 +121,12 @@ test.each(SEEDS)(
       runAction({ store, groups, preferences, group, counter, pickItem });
 
       if (getRandomUint32() % 40 === 0) {
-        expectEverythingToAgree(store, groups, preferences);
+        expectAllDataToMatchModel(store, groups, preferences);
         store = await relaunchStore(store);
-        expectEverythingToAgree(store, groups, preferences);
+        expectAllDataToMatchModel(store, groups, preferences);
       }
-      if (getOpenGroup()) expectGroupToAgree(store, getOpenGroup());
+      if (getOpenGroup()) expectGroupToMatchModel(store, getOpenGroup());
     }
-    expectEverythingToAgree(store, groups, preferences);
+    expectAllDataToMatchModel(store, groups, preferences);
   },
 );

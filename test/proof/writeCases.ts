@@ -11,7 +11,7 @@ const COUNTER_DRAFT = { name: 'Zoe', colorHex: '#111111', emoji: '🔥' };
 const GROUP_DRAFT = { ...DEFAULT_GROUP_DRAFT, name: 'Magic', initialScore: 20 };
 
 /** A store with one idle group and an open group that has a result and a game in round 2. */
-export async function createStoreInPlay() {
+export async function createStoreWithGameInProgress() {
   const store = await createTestStore();
   const idleGroup = addSampleGroup(store, { name: 'Idle', counters: ['Dev'] });
   const { groupId, counterIds } = addSampleGroup(store, {

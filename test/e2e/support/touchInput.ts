@@ -8,6 +8,7 @@ interface Point {
 /** A point in the viewport, or the center of an element. */
 type Target = Locator | Point;
 
+const DRAG_PAUSE_MS = 400;
 const LONG_PRESS_MS = 800;
 
 /** Returns the element's bounding box once it is visible, stable and not covered. */
@@ -84,13 +85,13 @@ export async function createTouchInput(page: Page) {
       await waitInPage(page, durationMs);
       await release();
     },
-    /** Pauses for `pauseMs` after pressing and before releasing. */
-    async drag(source: Target, destination: Target, pauseMs = 400) {
+    /** Holds for `holdMs` before moving, and pauses before releasing so that it does not fling. */
+    async drag(source: Target, destination: Target, holdMs = DRAG_PAUSE_MS) {
       const end = await getPoint(destination);
       await press(source);
-      await waitInPage(page, pauseMs);
+      await waitInPage(page, holdMs);
       await moveTo(end);
-      await waitInPage(page, pauseMs);
+      await waitInPage(page, DRAG_PAUSE_MS);
       await release();
     },
     /** `pauseMs` before releasing avoids a fling. Chromium sends no click for a tap that stops one. */

@@ -41,7 +41,7 @@ describe('getLabelLayout', () => {
     expect(layout.name.fontSize).toBeGreaterThanOrEqual(12);
   });
 
-  test('gives the room of a missing emoji to the name', () => {
+  test('gives the width of a missing emoji to the name', () => {
     const withEmoji = getPhoneLayout(30, { name: 'Ana', hasEmoji: true });
     const withoutEmoji = getPhoneLayout(30, { name: 'Ana', hasEmoji: false });
 

@@ -1,8 +1,14 @@
-import { advanceTime, launchOnBoard, tapPlus } from '@fivebar/test/support';
+import {
+  advanceTime,
+  launchOnBoard,
+  openKeypad,
+  pressButton,
+  tapPlus,
+} from '@fivebar/test/support';
 import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-async function tapAnaAt(score) {
+async function tapPlusAtScore(score) {
   await launchOnBoard({ counters: ['Ana', 'Ben'], scores: [score] });
   tapPlus('Ana');
   await advanceTime(100);
@@ -16,18 +22,26 @@ function getShakeDistance(counterName) {
 }
 
 test('shakes only the card whose score is clamped', async () => {
-  await tapAnaAt(999_999);
+  await tapPlusAtScore(999_999);
   expect(getShakeDistance('Ana')).toBeGreaterThan(0);
   expect(getShakeDistance('Ben')).toBe(0);
 });
 
 test('does not shake for the tap that reaches the limit', async () => {
-  await tapAnaAt(999_998);
+  await tapPlusAtScore(999_998);
   expect(getShakeDistance('Ana')).toBe(0);
 });
 
-test('returns the card to rest', async () => {
-  await tapAnaAt(999_999);
+test('ends the shake at offset 0', async () => {
+  await tapPlusAtScore(999_999);
   await advanceTime(400);
   expect(getShakeDistance('Ana')).toBe(0);
+});
+
+test('shakes the card after Keypad Add 50 at 999,990', async () => {
+  await launchOnBoard({ counters: ['Ana', 'Ben'], scores: [999_990] });
+  openKeypad('Ana');
+  pressButton('Quick value 50');
+  await advanceTime(100);
+  expect(getShakeDistance('Ana')).toBeGreaterThan(0);
 });

@@ -42,6 +42,12 @@ test.each(['Reset all', 'Duplicate group'])(
   },
 );
 
+test('keeps the lock under the Reset all dialog', async () => {
+  const { keepAwake } = await launchOnBoard(sampleGroup);
+  selectBoardMenuRow('Reset all');
+  expect(keepAwake.isWakeLockHeld).toBe(true);
+});
+
 test.each(['History', 'Random wheel', 'Back'])(
   'releases the lock after "%s"',
   async (name) => {

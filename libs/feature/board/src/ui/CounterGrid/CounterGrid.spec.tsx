@@ -71,7 +71,7 @@ describe('auto-sort', () => {
     expect(getCardNames()).toEqual(['Ben', 'Ana']);
   });
 
-  test('keeps the order under a resting finger', async () => {
+  test('keeps the order while a touch is active', async () => {
     await launchOnBoard(sampleGroup);
     tapPlus('Ben', 2);
     fireTouch('touchStart');
@@ -79,7 +79,7 @@ describe('auto-sort', () => {
     expect(getCardNames()).toEqual(['Ana', 'Ben']);
   });
 
-  test('keeps the order when only one of two fingers lifts', async () => {
+  test('keeps the order when only one of two touches ends', async () => {
     await launchOnBoard(sampleGroup);
     fireTouch('touchStart');
     tapPlus('Ben', 2);

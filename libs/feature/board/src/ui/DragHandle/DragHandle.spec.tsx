@@ -35,7 +35,7 @@ function getCardTop(counterName) {
   return transform[1].translateY;
 }
 
-test('makes room for the dragged card before the drop', async () => {
+test('shifts the other card before the drop', async () => {
   await launchOnBoard(sampleGroup);
   await dragAnaToBottom();
   expect(getCardTop('Ben')).toBe(0);
@@ -48,14 +48,14 @@ test('moves the card to the slot where it is dropped', async () => {
   expect(getCardLabels()).toEqual(['Ben score 0', 'Ana score 0']);
 });
 
-test('puts the card back when the system cancels the drag', async () => {
+test('restores the card to its slot when the system cancels the drag', async () => {
   await launchOnBoard(sampleGroup);
   const gesture = await dragAnaToBottom();
   await finishDrag(() => gesture.cancel());
   expect(getCardTop('Ana')).toBe(0);
 });
 
-test('puts the card back when the move cannot be stored', async () => {
+test('restores the card to its slot when the move cannot be stored', async () => {
   const services = await launchOnBoard(sampleGroup);
   services.database.failStatements(/INTO counters/);
   const gesture = await dragAnaToBottom();
@@ -63,7 +63,7 @@ test('puts the card back when the move cannot be stored', async () => {
   expect(getCardTop('Ana')).toBe(0);
 });
 
-test('puts the card back when auto-sort is turned on during the drag', async () => {
+test('restores the card to its slot when auto-sort is turned on during the drag', async () => {
   await launchOnBoard(sampleGroup);
   await dragAnaToBottom();
   await finishDrag(() => pressButton('Sort: manual'));

@@ -171,17 +171,21 @@ describe('below the board', () => {
     expect(screen.queryByText('Groups', INCLUDE_HIDDEN)).toBeNull();
   });
 
-  test('queries once, when it is shown again, and not on a score tap', async () => {
-    const { database } = await launchOnGroupList(RUMMY);
-    fireEvent.press(getGroupRow('Rummy'));
-    const statements = database.recordStatements();
+  test.each([
+    [0, ['Add 1 to Ben']],
+    [1, ['Add 1 to Ben', 'Add 1 to Ben', 'Back']],
+  ])(
+    'runs %i group queries for the presses %j',
+    async (expectedCount, buttonNames) => {
+      const { database } = await launchOnGroupList(RUMMY);
+      fireEvent.press(getGroupRow('Rummy'));
+      const statements = database.recordStatements();
 
-    pressButton('Add 1 to Ben');
-    expect(getGroupListQueries(statements)).toHaveLength(0);
+      buttonNames.forEach(pressButton);
 
-    pressButton('Back');
-    expect(getGroupListQueries(statements)).toHaveLength(1);
-  });
+      expect(getGroupListQueries(statements)).toHaveLength(expectedCount);
+    },
+  );
 
   test('shows the new score after Back', async () => {
     await launchOnBoard(RUMMY);

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import {
   addSampleGroup,
   getAccessibleNames,
@@ -14,6 +15,10 @@ import {
 } from '@fivebar/test/support';
 
 const RESULT_NAME = /^(won|tied)$/;
+const TEAM_NAMES = Array.from(
+  { length: 30 },
+  (_, index) => `Team ${index + 1}`,
+);
 
 async function openHistory(results, group = {}, settings = {}) {
   const services = await launchOnBoard(
@@ -102,9 +107,18 @@ describe('Results', () => {
   });
 
   test('names all 30 winners of a tie', async () => {
-    const names = Array.from({ length: 30 }, (_, index) => `Team ${index + 1}`);
-    await openHistory([[]], { counters: names });
-    expect(screen.getByText(names.join(', '))).toBeOnTheScreen();
+    await openHistory([[]], { counters: TEAM_NAMES });
+    expect(screen.getByText(TEAM_NAMES.join(', '))).toBeOnTheScreen();
+  });
+
+  test('wraps the names of 30 winners in smaller type', async () => {
+    await openHistory([[1], []], { counters: TEAM_NAMES });
+    const getFontSize = ({ props }) => StyleSheet.flatten(props.style).fontSize;
+    const nameList = screen.getByText(TEAM_NAMES.join(', '));
+    expect(nameList).not.toHaveProp('numberOfLines');
+    expect(getFontSize(nameList)).toBeLessThan(
+      getFontSize(screen.getByText('Team 1')),
+    );
   });
 
   test.each([true, false])('follows showEmoji=%s', async (showEmoji) => {

@@ -6,6 +6,8 @@ import {
   getAccessibleNames,
   getButton,
   getOption,
+  getRunningStore,
+  getToastMessage,
   INCLUDE_HIDDEN,
   launchOnBoard,
   launchWithData,
@@ -77,11 +79,23 @@ describe('Rankings', () => {
 });
 
 describe('Chart', () => {
-  test('labels each bar with its name and score', async () => {
-    await openResult({ results: [[-4, 7]] });
-    selectOption('Chart');
-    expect(getAccessibleNames('listitem')).toEqual(['Ben, 7', 'Ana, −4']);
-  });
+  test.each([
+    [
+      [-4, 7],
+      ['Ben, 7', 'Ana, −4'],
+    ],
+    [
+      [0, 0],
+      ['Ana, 0', 'Ben, 0'],
+    ],
+  ])(
+    'labels the scores %j with their names',
+    async (scores, expectedLabels) => {
+      await openResult({ results: [scores] });
+      selectOption('Chart');
+      expect(getAccessibleNames('listitem')).toEqual(expectedLabels);
+    },
+  );
 
   test.each([
     { scores: [7, -4], expectedBarCount: 2 },
@@ -184,7 +198,7 @@ describe('Share', () => {
   test('shows no message when the share sheet closes', async () => {
     await openResult();
     await pressShare();
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(getToastMessage(getRunningStore())).toBeUndefined();
   });
 
   test('reports a failed capture and keeps the selected view', async () => {

@@ -76,6 +76,13 @@ test('Set accepts a negative score', async () => {
   expect(readStoredScores(services)).toEqual([-15, 0]);
 });
 
+test('disables Apply for a minus sign alone', async () => {
+  await launchKeypad();
+  selectOption('Set');
+  pressButton('Toggle minus sign');
+  expect(getButton('Apply')).toBeDisabled();
+});
+
 test.each(['Add', 'Subtract'])(
   'disables the minus toggle in %s mode',
   async (mode) => {

@@ -64,10 +64,15 @@ describe('Changes', () => {
     ]);
   });
 
-  test('loads 30 changes per page', async () => {
+  test('loads only the first page on opening', async () => {
     await launchWithRounds(new Array(40).fill([1, 2]));
     selectBoardMenuRow('Score log');
     expect(screen.getByTestId('change-list').props.data).toHaveLength(30);
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    await launchWithRounds(new Array(40).fill([1, 2]));
+    selectBoardMenuRow('Score log');
     fireEvent(screen.getByTestId('change-list'), 'endReached');
     expect(screen.getByTestId('change-list').props.data).toHaveLength(60);
   });

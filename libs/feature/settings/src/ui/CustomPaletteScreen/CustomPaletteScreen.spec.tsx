@@ -72,7 +72,7 @@ test('a stored color outside the grid can be removed', async () => {
   expect(readStoredColors(services)).toEqual([BLACK]);
 });
 
-test('a removed color outside the grid stays on offer', async () => {
+test('a removed color outside the grid stays selectable', async () => {
   await launchOnEditor([OFF_GRID_COLOR, BLACK]);
   fireEvent.press(screen.getAllByRole('checkbox').at(-1));
   expect(screen.getAllByRole('checkbox')).toHaveLength(

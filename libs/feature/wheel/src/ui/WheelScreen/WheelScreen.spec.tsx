@@ -54,6 +54,14 @@ describe('the slices', () => {
     expect(queryWheelText(text)).not.toBeNull();
   });
 
+  test('carry the names of 30 counters without emoji', async () => {
+    const names = Array.from({ length: 30 }, (_, index) => `Team ${index + 1}`);
+    await launchOnBoard({ counters: names });
+    openWheel();
+
+    expect(names.filter(queryWheelText)).toEqual(names);
+  });
+
   test('omit emoji when they are hidden', async () => {
     await launchOnWheel({ showEmoji: false });
 
@@ -116,6 +124,14 @@ describe('a spin', () => {
     await spinToIndex(services, 0);
 
     expect(services.haptics.playedEvents).toEqual(['wheelStopped']);
+  });
+
+  test('plays no haptic when the setting is off', async () => {
+    const services = await launchOnWheel({ haptics: false });
+
+    await spinToIndex(services, 0);
+
+    expect(services.haptics.playedEvents).toEqual([]);
   });
 
   test('draws the index before the animation', async () => {

@@ -42,7 +42,7 @@ describe.each([
   });
 });
 
-test('a tap on + raises no shield', async () => {
+test('a tap on + mounts no shield', async () => {
   await launchOnBoard({ counters: ['Ana'] });
   await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   pressButton('Add 1 to Ana');
