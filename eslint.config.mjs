@@ -19,7 +19,12 @@ export default defineConfig(
   ]),
   { linterOptions: { noInlineConfig: true } },
   js.configs.recommended,
-  { rules: { eqeqeq: 'error' } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
@@ -40,14 +45,19 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-deprecated': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/no-unused-vars': [
-        'error',
-        { ignoreRestSiblings: true },
-      ],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
       'react-native/no-color-literals': 'error',
       'react-native/no-inline-styles': 'error',
       'react-native/no-single-element-style-arrays': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true },
+      ],
     },
   },
   {
@@ -75,6 +85,7 @@ export default defineConfig(
     files: [SPEC_FILES],
     extends: [jest.configs['flat/recommended']],
     rules: {
+      'jest/consistent-test-it': ['error', { fn: 'test' }],
       'jest/expect-expect': [
         'error',
         { assertFunctionNames: ['expect*', 'fc.assert'] },

@@ -1,5 +1,4 @@
 export type { ResultSummary } from '@fivebar/shared-data-access';
-export type { KeypadEntry } from './actions/scoreActions';
 export {
   getScoredCounters,
   getSortedCounterIds,
@@ -7,10 +6,9 @@ export {
   requireCounter,
   type Board,
   type BoardCounter,
-  type BoardGroup,
 } from './board';
 export * from './createAppStore';
 export * from './hooks/useAppStore';
 export * from './hooks/useQuery';
-export type { GroupSummary, Queries } from './queries';
-export type { AppState, ScoreEvent, Toast } from './state';
+export type { GroupSummary } from './queries';
+export type { ScoreEvent } from './state';

@@ -10,7 +10,7 @@ export const fontFamilies = {
 
 export type FontWeightName = keyof typeof fontFamilies;
 
-export const LINE_HEIGHT_RATIO = 1.35;
+const LINE_HEIGHT_RATIO = 1.35;
 
 export function getFontMetrics(fontSize: number) {
   return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };

@@ -3,7 +3,6 @@ export * from './hooks/useBlockingTask';
 export * from './hooks/useCounterColors';
 export * from './hooks/useIsShortWindow';
 export * from './hooks/useSubmitHandler';
-export type { Tone } from './hooks/useToneColor';
 export * from './layoutDirection';
 export * from './layoutStyles';
 export * from './ui/AvatarStack/AvatarStack';
@@ -39,9 +38,7 @@ export * from './ui/SwitchRow/SwitchRow';
 export * from './ui/TextField/TextField';
 export * from './ui/ToastOutlet/ToastOutlet';
 export * from './ui/Typography/Typography';
-export type { RowAction } from './ui/SwipeableRow/ActionTiles';
 export {
   ToastProvider,
   useActiveToast,
-  type Toast,
 } from './ui/ToastProvider/ToastProvider';
