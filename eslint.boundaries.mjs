@@ -17,6 +17,7 @@ const SERVICE_LIBRARIES = [
   'expo-keep-awake',
   'react-native-bootsplash',
   'react-native-fs',
+  'expo-file-system',
   'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-nitro-modules',

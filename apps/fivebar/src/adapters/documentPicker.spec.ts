@@ -1,5 +1,4 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
-import { readFile, stat } from 'react-native-fs';
 import { documentPicker } from './documentPicker';
 
 jest.mock('@react-native-documents/picker', () => ({
@@ -8,9 +7,19 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
 }));
-jest.mock('react-native-fs', () => ({ readFile: jest.fn(), stat: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    constructor(uri) {
+      this.exists = uri === 'file:///cache/1234/picked-file';
+      this.size = this.exists ? 13 : 0;
+    }
 
-const LOCAL_URI = 'file:///cache/1234/picked-file';
+    async text() {
+      if (!this.exists) throw new Error('ENOENT');
+      return '{"groups":[]}';
+    }
+  },
+}));
 
 function mockPickedFile(size) {
   pick.mockResolvedValue([
@@ -28,10 +37,6 @@ beforeEach(() => {
         localUri: encodeURI(`file:///cache/1234/${fileName}`),
       },
     ]);
-  readFile.mockImplementation(async (uri) =>
-    uri === LOCAL_URI ? '{"groups":[]}' : Promise.reject(new Error('ENOENT')),
-  );
-  stat.mockResolvedValue({ size: 13 });
 });
 
 test('pickFile reports sizeBytes without copying the file', async () => {

@@ -6,12 +6,13 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import { readFile, stat } from 'react-native-fs';
+import { File } from 'expo-file-system';
 
-// localUri is percent-encoded and react-native-fs does not decode it, so the name is plain ASCII.
 const LOCAL_FILE_NAME = 'picked-file';
 
-async function copyToCache(uri: string): Promise<string> {
+// expo-file-system decodes natively. react-native-fs does it in JavaScript, which is too slow
+// for a large backup.
+async function copyToCache(uri: string): Promise<File> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: LOCAL_FILE_NAME }],
     destination: 'cachesDirectory',
@@ -19,7 +20,7 @@ async function copyToCache(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: copyError=${copy.copyError}`);
   }
-  return copy.localUri;
+  return new File(copy.localUri);
 }
 
 async function createPickedFile({
@@ -29,15 +30,12 @@ async function createPickedFile({
   if (size !== null) {
     return {
       sizeBytes: size,
-      readText: async () => readFile(await copyToCache(uri), 'utf8'),
+      readText: async () => (await copyToCache(uri)).text(),
     };
   }
   // An Android document provider may omit size. Only a local copy can then be measured.
-  const localUri = await copyToCache(uri);
-  return {
-    sizeBytes: (await stat(localUri)).size,
-    readText: () => readFile(localUri, 'utf8'),
-  };
+  const localFile = await copyToCache(uri);
+  return { sizeBytes: localFile.size, readText: () => localFile.text() };
 }
 
 export const documentPicker: DocumentPicker = {

@@ -23,6 +23,17 @@ jest.mock('react-native-fs', () => ({
     mockFiles.set(path, { content, encoding });
   },
 }));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    constructor(uri) {
+      this.uri = uri;
+    }
+
+    async write(content) {
+      mockFiles.set(this.uri, content);
+    }
+  },
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const csvFile = {
@@ -55,6 +66,17 @@ test.each([csvFile, pngFile])(
     });
   },
 );
+
+test('writeCacheFile writes a backup through expo-file-system', async () => {
+  const fileUri = await fileSharing.writeCacheFile({
+    fileName: 'backup.json',
+    mimeType: 'application/json',
+    content: '{}',
+    encoding: 'utf8',
+  });
+
+  expect([...mockFiles]).toEqual([[fileUri, '{}']]);
+});
 
 test('writeCacheFile resolves with a percent-encoded file:// URI', async () => {
   const fileUri = await fileSharing.writeCacheFile({

@@ -1,4 +1,5 @@
 import type { FileSharing } from '@fivebar/shared-services';
+import { File } from 'expo-file-system';
 import {
   CachesDirectoryPath,
   exists,
@@ -12,15 +13,22 @@ import Share from 'react-native-share';
 const OUTPUT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
 export const fileSharing: FileSharing = {
-  async writeCacheFile({ fileName, content, encoding }) {
+  async writeCacheFile({ fileName, mimeType, content, encoding }) {
     // The target app may read a file after the share sheet closes, so the next export deletes it.
     if (await exists(OUTPUT_DIRECTORY)) {
       await unlink(OUTPUT_DIRECTORY);
     }
     await mkdir(OUTPUT_DIRECTORY);
-    await writeFile(`${OUTPUT_DIRECTORY}/${fileName}`, content, encoding);
+
     // Android shares a url without the file:// prefix as plain text.
-    return `file://${OUTPUT_DIRECTORY}/${encodeURIComponent(fileName)}`;
+    const fileUri = `file://${OUTPUT_DIRECTORY}/${encodeURIComponent(fileName)}`;
+    if (mimeType === 'application/json') {
+      // react-native-fs encodes UTF-8 in JavaScript, which is too slow for a large backup.
+      await new File(fileUri).write(content);
+    } else {
+      await writeFile(`${OUTPUT_DIRECTORY}/${fileName}`, content, encoding);
+    }
+    return fileUri;
   },
 
   async openShareSheet(fileUri, mimeType) {
