@@ -2,6 +2,7 @@ import { expect, openApp, test } from './support/fixtures';
 import { getCenter } from './support/touchInput';
 import {
   enableCompactLayout,
+  expectScores,
   getButton,
   getCardNames,
   tapButtons,
@@ -138,4 +139,15 @@ test('four fast taps under auto-sort all score for one counter', async ({
   await page.clock.resume();
 
   await expect.poll(() => getCardNames(page)).toEqual(['Ben', 'Ana']);
+});
+
+test('two fingers on two cards at once both score', async ({ page, touch }) => {
+  await openApp(page, { scenario: 'counters-2' });
+
+  await touch.tapTogether([
+    getButton(page, 'Add 1 to Ana'),
+    getButton(page, 'Subtract 1 from Ben'),
+  ]);
+
+  await expectScores(page, { Ana: 12, Ben: '−6' });
 });

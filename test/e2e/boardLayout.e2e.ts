@@ -15,8 +15,9 @@ test.describe('on a 320 pt screen', () => {
     await openApp(page, { scenario: 'extremes' });
     await enableCompactLayout(page, /^Wednesday/);
 
-    const metrics = await getButton(page, / score −999,999$/).evaluate(
-      (score) => {
+    const metrics = await page
+      .getByLabel(/ score −999,999$/)
+      .evaluate((score) => {
         const range = document.createRange();
         range.selectNodeContents(score);
         return {
@@ -24,8 +25,7 @@ test.describe('on a 320 pt screen', () => {
           availableWidth: score.parentElement.clientWidth,
           fontSize: parseFloat(getComputedStyle(score).fontSize),
         };
-      },
-    );
+      });
 
     expect(metrics.lineWidths).toHaveLength(1);
     expect(metrics.lineWidths[0]).toBeLessThan(metrics.availableWidth);

@@ -1,8 +1,11 @@
-import { getAccessibleNames, pressButton } from './controls';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from './controls';
 
 /** Returns the mounted cards in display order, each as "Ana score 3". */
 export function getCardLabels() {
-  return getAccessibleNames('button', { name: / score −?[\d,]+$/ });
+  return screen
+    .queryAllByLabelText(/ score −?[\d,]+$/)
+    .map(({ props }) => props['aria-label']);
 }
 
 export function tapPlus(counterName, tapCount = 1) {

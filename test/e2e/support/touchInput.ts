@@ -80,6 +80,15 @@ export async function createTouchInput(page: Page) {
       await press(target);
       await release();
     },
+    /** Puts one finger on each target, then lifts them all. */
+    async tapTogether(targets: Target[]) {
+      const points = await Promise.all(targets.map(getPoint));
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: points.map((point, id) => ({ ...point, id })),
+      });
+      await release();
+    },
     async hold(target: Target, durationMs = LONG_PRESS_MS) {
       await press(target);
       await waitInPage(page, durationMs);

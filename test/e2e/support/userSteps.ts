@@ -85,7 +85,9 @@ function getLabelsInReadingOrder(locator: Locator) {
     elements
       .map((element) => {
         const { x, y, height } = element.getBoundingClientRect();
-        return { label: element.ariaLabel, x, centerY: y + height / 2 };
+        // A score button takes its name from its child.
+        const label = element.ariaLabel ?? element.firstElementChild.ariaLabel;
+        return { label, x, centerY: y + height / 2 };
       })
       // Elements whose centers are under 5 px apart vertically share a row.
       .sort(

@@ -7,7 +7,7 @@ import {
   type BoardCounter,
 } from '@fivebar/shared-store';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 import { getScoreWidthEm } from '../layout/cardLayout';
 
 const REORDER_DEBOUNCE_MS = 700;
@@ -55,7 +55,8 @@ export function useArrangement() {
   );
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isStaleRef = useRef(false);
-  const isTouchedRef = useRef(false);
+  // Only touches that began on the grid, whose end events are certain to reach it.
+  const touchIdsRef = useRef(new Set<NativeTouchEvent['identifier']>());
 
   const updateArrangement = useCallback(() => {
     clearTimeout(timerRef.current);
@@ -70,7 +71,7 @@ export function useArrangement() {
 
   const restartTimer = useCallback(() => {
     clearTimeout(timerRef.current);
-    if (isStaleRef.current && !isTouchedRef.current) {
+    if (isStaleRef.current && touchIdsRef.current.size === 0) {
       timerRef.current = setTimeout(updateArrangement, REORDER_DEBOUNCE_MS);
     }
   }, [updateArrangement]);
@@ -90,15 +91,23 @@ export function useArrangement() {
     };
   }, [state, restartTimer, updateArrangement]);
 
-  const setIsTouched = (isTouched: boolean) => {
-    isTouchedRef.current = isTouched;
-    restartTimer();
-  };
   const touchHandlers = {
-    onTouchStart: () => setIsTouched(true),
-    onTouchEnd: ({ nativeEvent }: GestureResponderEvent) =>
-      setIsTouched(nativeEvent.touches.length > 0),
-    onTouchCancel: () => setIsTouched(false),
+    onTouchStart: ({ nativeEvent }: GestureResponderEvent) => {
+      for (const { identifier } of nativeEvent.changedTouches) {
+        touchIdsRef.current.add(identifier);
+      }
+      restartTimer();
+    },
+    onTouchEnd: ({ nativeEvent }: GestureResponderEvent) => {
+      for (const { identifier } of nativeEvent.changedTouches) {
+        touchIdsRef.current.delete(identifier);
+      }
+      restartTimer();
+    },
+    onTouchCancel: () => {
+      touchIdsRef.current.clear();
+      restartTimer();
+    },
   };
 
   return { ...arrangement, touchHandlers };

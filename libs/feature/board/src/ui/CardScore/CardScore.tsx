@@ -7,23 +7,15 @@ import { styles } from './CardScore.styles';
 
 // Jost's own line height. iOS does not center glyphs in a shorter line.
 const LINE_HEIGHT_EM = 1.45;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 interface CardScoreProps {
   counter: BoardCounter;
   area: Size;
   color: string;
-  /** Called by a screen reader. The parent handles touches. */
-  onActivate: () => void;
 }
 
 /** Renders on every tap, so it uses Text directly instead of ScoreText and its wrappers. */
-export function CardScore({
-  counter,
-  area,
-  color,
-  onActivate,
-}: CardScoreProps) {
+export function CardScore({ counter, area, color }: CardScoreProps) {
   const score = useBoard(
     ({ scores }) => scores.get(counter.id) ?? counter.initialScore,
   );
@@ -33,10 +25,8 @@ export function CardScore({
 
   return (
     <Text
-      role="button"
+      // The enclosing button takes its name from this label, so a tap does not render it.
       aria-label={`${counter.name} score ${scoreText}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={onActivate}
       allowFontScaling={false}
       numberOfLines={1}
       style={[

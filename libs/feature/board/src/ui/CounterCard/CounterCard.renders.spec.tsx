@@ -1,10 +1,15 @@
 import {
+  advanceTime,
   createStoreWithGroup,
   getButton,
   launchWithRenderCounter,
   tapPlus,
 } from '@fivebar/test/support';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 const SCORE_AND_BADGE = ['DeltaBadge', 'Text', 'CardScore', 'Text'];
 
@@ -43,11 +48,11 @@ describe('a repeated tap on +', () => {
 
   test('renders nothing for the pressed look', async () => {
     const { recordCommits } = await launchAfterFirstTap();
-    const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
-    const commits = await recordCommits(() =>
-      user.press(getButton('Add 1 to Ana')),
-    );
+    const commits = await recordCommits(async () => {
+      fireGestureHandler(getByGestureTestId('Add 1 to Ana'));
+      await advanceTime(200);
+    });
 
     expect(commits).toEqual([SCORE_AND_BADGE]);
   });

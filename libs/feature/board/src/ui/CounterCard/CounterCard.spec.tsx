@@ -7,6 +7,7 @@ import {
   launchOnBoard,
   pressButton,
   readStoredScores,
+  runAccessibilityAction,
   selectBoardMenuRow,
   tapPlus,
 } from '@fivebar/test/support';
@@ -128,7 +129,6 @@ describe('the emoji', () => {
 describe('opening a sheet', () => {
   test.each([
     ['press', 'Ben score 0', 'Change score'],
-    ['accessibilityAction', 'Ben score 0', 'Change score'],
     ['longPress', 'Ben score 0', 'Edit counter'],
     ['press', 'Edit Ben', 'Edit counter'],
     ['longPress', 'Edit Ben', 'Edit counter'],
@@ -137,4 +137,18 @@ describe('opening a sheet', () => {
     fireEvent(getButton(name), eventName);
     expect(screen.getByLabelText(expectedTitle)).toBeOnTheScreen();
   });
+});
+
+test('a screen reader activates +', async () => {
+  await launchOnBoard({ counters: ['Ana'] });
+  runAccessibilityAction(getButton('Add 1 to Ana'), 'activate');
+  expect(getCardLabels()).toEqual(['Ana score 1']);
+});
+
+test('a second name pressed before the editor covers the board is ignored', async () => {
+  await launchOnBoard({ counters: ['Ana', 'Ben'] });
+  const nameButtons = [getButton('Edit Ana'), getButton('Edit Ben')];
+  nameButtons.forEach((button) => fireEvent.press(button));
+  pressButton('Save');
+  expect(getCardLabels()).toEqual(['Ana score 0', 'Ben score 0']);
 });

@@ -1,10 +1,11 @@
 import { useAppNavigation } from '@fivebar/shared-navigation';
-import type { BoardCounter } from '@fivebar/shared-store';
+import { useActions, type BoardCounter } from '@fivebar/shared-store';
 import {
   EmojiDisc,
   FeedbackPressable,
   Typography,
   useCounterColors,
+  useSubmitHandler,
 } from '@fivebar/shared-ui';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -28,10 +29,15 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
   const { id: counterId, name, emoji, colorHex } = counter;
   const { width, height, isSmall, isStacked, scoreArea, header } = layout;
   const navigation = useAppNavigation();
+  const { tapCounter } = useActions();
   const { foregroundColor, fillStyle } = useCounterColors(colorHex);
   const { shakeStyle, flashStyle } = useClampFeedback(counterId);
-  const openEditor = () => navigation.navigate('CounterEditor', { counterId });
-  const openKeypad = () => navigation.navigate('Keypad', { counterId });
+  const openEditor = useSubmitHandler(() =>
+    navigation.navigate('CounterEditor', { counterId }),
+  );
+  const openKeypad = useSubmitHandler(() =>
+    navigation.navigate('Keypad', { counterId }),
+  );
 
   const score = (
     <Animated.View
@@ -43,20 +49,11 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
       ]}
     >
       <FeedbackPressable
-        // CardScore is the accessible element, because its name changes with each tap.
-        accessible={false}
-        role="none"
-        tabIndex={-1}
         onPress={openKeypad}
         onLongPress={openEditor}
         style={styles.scoreButton}
       >
-        <CardScore
-          counter={counter}
-          area={scoreArea}
-          color={foregroundColor}
-          onActivate={openKeypad}
-        />
+        <CardScore counter={counter} area={scoreArea} color={foregroundColor} />
       </FeedbackPressable>
     </Animated.View>
   );
@@ -113,9 +110,19 @@ export function CounterCard({ counter, layout, handle }: CounterCardProps) {
       </View>
       {isStacked && score}
       <View style={styles.row}>
-        <StepButton counter={counter} delta={-1} layout={layout} />
+        <StepButton
+          counter={counter}
+          icon="minus"
+          layout={layout}
+          onPress={() => tapCounter(counterId, -1)}
+        />
         {!isStacked && score}
-        <StepButton counter={counter} delta={1} layout={layout} />
+        <StepButton
+          counter={counter}
+          icon="plus"
+          layout={layout}
+          onPress={() => tapCounter(counterId, 1)}
+        />
       </View>
     </Animated.View>
   );

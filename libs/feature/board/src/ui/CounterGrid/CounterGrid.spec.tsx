@@ -48,9 +48,9 @@ describe('auto-sort', () => {
     sortMode: 'desc',
   };
 
-  function fireTouch(eventName, remainingTouchCount = 0) {
+  function fireTouch(eventName, identifier = 0) {
     fireEvent(getButton('Edit Ana'), eventName, {
-      nativeEvent: { touches: new Array(remainingTouchCount).fill({}) },
+      nativeEvent: { changedTouches: [{ identifier }] },
     });
   }
 
@@ -81,7 +81,8 @@ describe('auto-sort', () => {
 
   test('keeps the order when only one of two touches ends', async () => {
     await launchOnBoard(sampleGroup);
-    fireTouch('touchStart');
+    fireTouch('touchStart', 0);
+    fireTouch('touchStart', 1);
     tapPlus('Ben', 2);
     fireTouch('touchEnd', 1);
     await advanceTime(3000);

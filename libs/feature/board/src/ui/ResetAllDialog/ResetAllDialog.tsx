@@ -22,9 +22,11 @@ export function ResetAllDialog({
   const needsConfirmation = confirmsResets && hasCounters;
 
   const resetAll = () =>
-    resetAllCounters((resultId) =>
-      navigation.navigate('ResultDetail', { resultId }),
-    );
+    resetAllCounters((resultId) => {
+      // The toast may be showing on a sheet, above which iOS would present the result as a modal.
+      navigation.popTo('GroupBoard');
+      navigation.navigate('ResultDetail', { resultId });
+    });
   const resetWithoutDialog = useEffectEvent(() => {
     onRequestHandled();
     resetAll();

@@ -1,60 +1,56 @@
-import { useActions, type BoardCounter } from '@fivebar/shared-store';
-import { durations, opacities } from '@fivebar/shared-theme';
+import type { BoardCounter } from '@fivebar/shared-store';
 import { Icon, useCounterColors } from '@fivebar/shared-ui';
-import { Pressable } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useStepGesture } from '../../hooks/useStepGesture';
 import type { CardLayout } from '../../layout/cardLayout';
 import { styles } from './StepButton.styles';
 
-const PRESSED_SCALE = 0.86;
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 interface StepButtonProps {
   counter: BoardCounter;
-  delta: 1 | -1;
+  icon: 'minus' | 'plus';
   layout: CardLayout;
+  onPress: () => void;
 }
 
 /** − or +. Its pressed look is an animated style, so a press does not render it. */
-export function StepButton({ counter, delta, layout }: StepButtonProps) {
-  const { tapCounter } = useActions();
+export function StepButton({
+  counter,
+  icon,
+  layout,
+  onPress,
+}: StepButtonProps) {
   const { foregroundColor, tintColor } = useCounterColors(counter.colorHex);
-  const pressRatio = useSharedValue(0);
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(pressRatio.get(), [0, 1], [1, opacities.pressed]),
-    transform: [
-      { scale: interpolate(pressRatio.get(), [0, 1], [1, PRESSED_SCALE]) },
-    ],
-  }));
+  const label =
+    icon === 'plus'
+      ? `Add 1 to ${counter.name}`
+      : `Subtract 1 from ${counter.name}`;
+  const { tapGesture, pressStyle } = useStepGesture(onPress, label);
   const size = layout.stepCircleSize;
   const circleStyle = { width: size, height: size, backgroundColor: tintColor };
 
   return (
-    <Pressable
-      role="button"
-      aria-label={
-        delta > 0
-          ? `Add 1 to ${counter.name}`
-          : `Subtract 1 from ${counter.name}`
-      }
-      onPress={() => tapCounter(counter.id, delta)}
-      onPressIn={() => pressRatio.set(1)}
-      onPressOut={() =>
-        pressRatio.set(withTiming(0, { duration: durations.short }))
-      }
-      style={[styles.button, layout.stepArea]}
-    >
-      <Animated.View style={[styles.circle, circleStyle, pressStyle]}>
-        <Icon
-          name={delta > 0 ? 'plus' : 'minus'}
-          size={Math.max(22, Math.round(size / 2))}
-          color={foregroundColor}
-        />
-      </Animated.View>
-    </Pressable>
+    <GestureDetector gesture={tapGesture} touchAction="pan-y">
+      <View
+        accessible
+        focusable
+        role="button"
+        aria-label={label}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onPress}
+        style={[styles.button, layout.stepArea]}
+      >
+        <Animated.View style={[styles.circle, circleStyle, pressStyle]}>
+          <Icon
+            name={icon}
+            size={Math.max(22, Math.round(size / 2))}
+            color={foregroundColor}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
