@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { formatFullDateAndTime } from '@fivebar/shared-domain';
 import { useActiveTheme, useThemedStyles } from '@fivebar/shared-theme';
 import { Logo, Typography } from '@fivebar/shared-ui';
@@ -8,6 +8,7 @@ import { CONTENT_INSET, createStyles } from './ResultCard.styles';
 interface ResultCardProps {
   /** Receives the view to capture: the whole card, on an opaque margin. */
   imageRef: Ref<ComponentRef<typeof View>>;
+  onImageLayout: (layout: LayoutRectangle) => void;
   groupName: string;
   savedAt: number;
   /** The card grows past the screen's width to give children this width. */
@@ -17,6 +18,7 @@ interface ResultCardProps {
 
 export function ResultCard({
   imageRef,
+  onImageLayout,
   groupName,
   savedAt,
   minContentWidth,
@@ -38,6 +40,7 @@ export function ResultCard({
           ref={imageRef}
           testID="result-image"
           collapsable={false}
+          onLayout={({ nativeEvent }) => onImageLayout(nativeEvent.layout)}
           style={styles.image}
         >
           <View style={styles.card}>

@@ -4,8 +4,8 @@ import { spacing } from '@fivebar/shared-theme';
 export const styles = StyleSheet.create({
   largeTable: {
     flex: 1,
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
+  sizeNote: { paddingTop: spacing.sm },
 });

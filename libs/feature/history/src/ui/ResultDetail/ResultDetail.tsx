@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type ComponentRef } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { formatIsoDate, type ResultWithEntries } from '@fivebar/shared-domain';
 import { useAppNavigation } from '@fivebar/shared-navigation';
 import { useActions, useAppState } from '@fivebar/shared-store';
@@ -31,8 +31,10 @@ const ALL_OPTIONS = [
   { value: 'rounds', label: 'Rounds' },
 ] as const;
 
-/** A larger table takes seconds to render whole, and its bitmap hundreds of megabytes. */
-const MAX_IMAGE_CELL_COUNT = 2000;
+/** A larger table takes seconds to render whole, so it is virtualized and cannot be captured. */
+const MAX_STATIC_CELL_COUNT = 2000;
+/** 200 MB as a bitmap. The OS may end the app during a larger capture. */
+const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
 
 interface ResultDetailProps {
   result: ResultWithEntries;
@@ -48,11 +50,14 @@ export function ResultDetail({
   const isSharing = useAppState((state) => state.isSharing);
   const imageRef = useRef<ComponentRef<typeof View>>(null);
   const [view, setView] = useState<ResultView>('rankings');
+  const [pixelCount, setPixelCount] = useState(0);
 
   const columns = useMemo(() => getRoundsColumns(entries), [entries]);
   const { rows, minTableWidth } = useRoundsLayout(columns);
+  const isVirtualized =
+    view === 'rounds' && rows.length * columns.length > MAX_STATIC_CELL_COUNT;
   const isTooLargeForImage =
-    view === 'rounds' && rows.length * columns.length > MAX_IMAGE_CELL_COUNT;
+    isVirtualized || pixelCount > MAX_IMAGE_PIXEL_COUNT;
 
   const deleteAndGoBack = useSubmitHandler(() => {
     if (deleteResult(id)) navigation.goBack();
@@ -87,17 +92,17 @@ export function ResultDetail({
         value={view}
         onChange={setView}
       />
-      {isTooLargeForImage ? (
+      {isVirtualized ? (
         <View style={styles.largeTable}>
           <RoundsTable columns={columns} />
-          <Typography variant="caption" tone="muted" isCentered>
-            This table is too large to share as an image.
-          </Typography>
         </View>
       ) : (
         <ResultCard
           key={view}
           imageRef={imageRef}
+          onImageLayout={({ width, height }) =>
+            setPixelCount(width * height * PixelRatio.get() ** 2)
+          }
           groupName={groupName}
           savedAt={savedAt}
           minContentWidth={view === 'rounds' ? minTableWidth : 0}
@@ -106,6 +111,16 @@ export function ResultDetail({
           {view === 'chart' && <ScoreChart entries={entries} />}
           {view === 'rounds' && <StaticRoundsTable columns={columns} />}
         </ResultCard>
+      )}
+      {isTooLargeForImage && (
+        <Typography
+          variant="caption"
+          tone="muted"
+          isCentered
+          style={styles.sizeNote}
+        >
+          This is too large to share as an image.
+        </Typography>
       )}
     </ScreenContainer>
   );

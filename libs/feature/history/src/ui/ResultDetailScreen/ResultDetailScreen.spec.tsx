@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { CAPTURED_PNG_BASE64 } from '@fivebar/test/fakes';
 import {
   addSampleGroup,
@@ -157,13 +157,21 @@ describe('Rounds', () => {
       counters: ['Ana', 'Ben', 'Dev'],
     });
     expect(
-      screen.getByText('This table is too large to share as an image.'),
+      screen.getByText('This is too large to share as an image.'),
     ).toBeOnTheScreen();
     expect(getButton('Share')).toBeDisabled();
   });
 });
 
 describe('Share', () => {
+  test('is disabled when the image would exceed 50 megapixels', async () => {
+    await openResult();
+    fireEvent(screen.getByTestId('result-image'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 40_000 } },
+    });
+    expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+  });
+
   test('the image names the group and the date', async () => {
     await openResult({ name: 'Hearts' });
     expect(getImage().getByText('Hearts')).toBeOnTheScreen();
