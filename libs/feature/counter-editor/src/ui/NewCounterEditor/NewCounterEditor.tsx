@@ -8,7 +8,7 @@ import {
   Typography,
   useSubmitHandler,
 } from '@fivebar/shared-ui';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useNewCounter } from '../../hooks/useNewCounter';
 import { CounterFormSheet } from '../CounterFormSheet/CounterFormSheet';
 import { RecentNames } from '../RecentNames/RecentNames';
@@ -20,9 +20,11 @@ export function NewCounterEditor() {
   const editor = useNewCounter();
   const { form, capacityError, lastAddedName, counterCount } = editor;
 
-  const openListEditor = useSubmitHandler(() =>
-    navigation.replace('CounterListEditor', { firstName: form.draft.name }),
-  );
+  const openListEditor = useSubmitHandler(() => {
+    // A KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+    navigation.replace('CounterListEditor', { firstName: form.draft.name });
+  });
 
   return (
     <CounterFormSheet

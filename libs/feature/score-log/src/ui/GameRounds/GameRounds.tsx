@@ -10,8 +10,11 @@ export function GameRounds() {
   const isShortWindow = useIsShortWindow();
   const counters = useQuery((queries) => queries.getCountersWithRounds());
   const openKeypad = useCallback(
-    (counterId: string, round: number) =>
-      navigation.navigate('Keypad', { counterId, round }),
+    (counterId: string, round: number) => {
+      // A second press before the Keypad covers the table would change its params.
+      if (navigation.isFocused())
+        navigation.navigate('Keypad', { counterId, round });
+    },
     [navigation],
   );
 

@@ -28,7 +28,7 @@ export function DataPanel() {
         trailing={
           backupTask.isRunning && (
             <ActivityIndicator
-              aria-label="Creating backup"
+              accessibilityLabel="Creating backup"
               color={colors.accent}
             />
           )
@@ -41,7 +41,7 @@ export function DataPanel() {
         trailing={
           isPickingBackup && (
             <ActivityIndicator
-              aria-label="Opening backup"
+              accessibilityLabel="Opening backup"
               color={colors.accent}
             />
           )

@@ -38,6 +38,7 @@ export function RouteLayer({ children }: { children: ReactNode }) {
           aria-hidden={!isFocused || dialogCount > 0}
           // An edge-to-edge Android window does not resize, so both platforms need padding.
           behavior="padding"
+          enabled={isFocused}
           // The keyboard covers the bottom inset, which children already add as padding.
           keyboardVerticalOffset={-insets.bottom}
           style={styles.layer}

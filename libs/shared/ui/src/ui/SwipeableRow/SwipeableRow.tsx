@@ -66,6 +66,8 @@ export function SwipeableRow({
       <Animated.View style={hintStyle}>
         <Pressable
           role="button"
+          // TalkBack presses at (0, 0), which this Pressable counts as outside without hitSlop.
+          hitSlop={1}
           // This Pressable passes props straight to a native view, which ignores aria-label.
           accessibilityLabel={label}
           accessibilityActions={actions.map((action) => ({
