@@ -1,9 +1,10 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { formatScore, type ResultEntry } from '@fivebar/shared-domain';
-import { useActiveTheme } from '@fivebar/shared-theme';
+import { spacing, useThemedStyles } from '@fivebar/shared-theme';
 import {
+  isRightToLeft,
   ScoreText,
   Typography,
   useCounterColors,
@@ -15,10 +16,12 @@ import {
   getChartScale,
   type ChartScale,
 } from '../../chartGeometry';
-import { styles } from './ScoreChart.styles';
+import { createStyles } from './ScoreChart.styles';
 
 const PLOT_HEIGHT = 38;
 const BAR_EDGES = { top: 4, bottom: PLOT_HEIGHT - 4 };
+/** Names start at the zero line while it is within this fraction of the width. */
+const MAX_LABEL_INDENT_RATIO = 1 / 3;
 
 interface ChartRowProps {
   entry: ResultEntry;
@@ -29,10 +32,12 @@ interface ChartRowProps {
 function ChartRow({ entry, scale, width }: ChartRowProps) {
   const { counterName, colorHex, score } = entry;
   const { zeroX } = scale;
-  const { colors } = useActiveTheme();
+  const styles = useThemedStyles(createStyles);
   const { outlineColor } = useCounterColors(colorHex);
   const emoji = useVisibleEmoji(entry.emoji);
   const length = getBarLength(score, scale);
+  const labelIndent =
+    zeroX <= width * MAX_LABEL_INDENT_RATIO ? zeroX + spacing.sm : 0;
 
   return (
     <View
@@ -40,31 +45,32 @@ function ChartRow({ entry, scale, width }: ChartRowProps) {
       role="listitem"
       aria-label={`${counterName}, ${formatScore(score)}`}
     >
-      <View style={styles.labels}>
-        {emoji !== null && <Typography>{emoji}</Typography>}
-        <Typography variant="label" style={styles.name}>
-          {counterName}
-        </Typography>
-        <ScoreText value={score} variant="button" style={styles.score} />
-      </View>
-      <Svg width={width} height={PLOT_HEIGHT}>
-        {score !== 0 && (
-          <Path
-            testID="chart-bar"
-            d={getBarPath({ zeroX, length, ...BAR_EDGES })}
-            fill={colorHex}
-            stroke={outlineColor}
-          />
-        )}
-        <Line
-          x1={zeroX}
-          x2={zeroX}
-          y1={0}
-          y2={PLOT_HEIGHT}
-          stroke={colors.textMuted}
-          strokeWidth={2}
+      <View style={[styles.labels, { paddingStart: labelIndent }]}>
+        <View style={styles.label}>
+          {emoji !== null && <Typography>{emoji}</Typography>}
+          <Typography variant="label" style={styles.name}>
+            {counterName}
+          </Typography>
+        </View>
+        <ScoreText
+          value={score}
+          variant="button"
+          maxFontSizeMultiplier={1.3}
+          style={styles.score}
         />
-      </Svg>
+      </View>
+      <View style={isRightToLeft() && styles.mirrored}>
+        <Svg width={width} height={PLOT_HEIGHT}>
+          {score !== 0 && (
+            <Path
+              testID="chart-bar"
+              d={getBarPath({ zeroX, length, ...BAR_EDGES })}
+              fill={colorHex}
+              stroke={outlineColor}
+            />
+          )}
+        </Svg>
+      </View>
     </View>
   );
 }
@@ -74,6 +80,7 @@ export const ScoreChart = memo(function ScoreChart({
 }: {
   entries: readonly ResultEntry[];
 }) {
+  const styles = useThemedStyles(createStyles);
   const [width, setWidth] = useState(0);
   const scale = getChartScale(
     entries.map(({ score }) => score),
@@ -87,6 +94,7 @@ export const ScoreChart = memo(function ScoreChart({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
+      <View style={[styles.zeroLine, { start: scale.zeroX }]} />
       {entries.map((entry) => (
         <ChartRow key={entry.id} entry={entry} scale={scale} width={width} />
       ))}

@@ -1,11 +1,14 @@
+import { spacing } from '@fivebar/shared-theme';
 import { StyleSheet } from 'react-native';
 
-export const PREVIEW_COLOR_COUNT = 6;
-const PREVIEW_HEIGHT = 20;
-
 export const styles = StyleSheet.create({
-  preview: {
-    width: PREVIEW_COLOR_COUNT * PREVIEW_HEIGHT,
-    height: PREVIEW_HEIGHT,
+  preview: { height: 20 },
+  customRow: { flexDirection: 'row' },
+  customOption: { flex: 1, paddingEnd: 0 },
+  editButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingEnd: spacing.lg,
   },
 });
