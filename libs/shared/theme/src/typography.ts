@@ -16,6 +16,14 @@ export function getFontMetrics(fontSize: number) {
   return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) };
 }
 
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Body text doubles with the system font scale. Larger text grows less, so that words stay whole. */
+export function getMaxFontScale(fontSize: number): number {
+  return Math.min(Math.max(MAX_SCALED_FONT_SIZE / fontSize, 1), MAX_FONT_SCALE);
+}
+
 function createTextStyle(fontSize: number, weight: FontWeightName) {
   return { ...getFontMetrics(fontSize), fontFamily: fontFamilies[weight] };
 }

@@ -1,11 +1,13 @@
 export { announceMessage, useAnnouncement } from './hooks/useAnnouncement';
 export * from './hooks/useBlockingTask';
 export * from './hooks/useCounterColors';
+export * from './hooks/useIsNarrowForText';
 export * from './hooks/useIsShortWindow';
 export * from './hooks/useSubmitHandler';
 export * from './layoutDirection';
 export * from './layoutStyles';
 export * from './ui/AvatarStack/AvatarStack';
+export * from './ui/BottomInsetSpacer/BottomInsetSpacer';
 export * from './ui/Chip/Chip';
 export * from './ui/ColorSwatchGrid/ColorSwatchGrid';
 export * from './ui/ConfirmDialog/ConfirmDialog';

@@ -46,6 +46,7 @@ export function CounterGrid() {
     <Animated.ScrollView
       ref={scrollRef}
       testID="counter-grid"
+      persistentScrollbar
       scrollEnabled={draggedId === null}
       alwaysBounceVertical={false}
       scrollEventThrottle={16}

@@ -8,10 +8,11 @@ import {
 } from '@fivebar/shared-ui';
 import { useWindowDimensions, View } from 'react-native';
 import type { CounterForm } from '../../hooks/useCounterForm';
+import { sizes, spacing } from '@fivebar/shared-theme';
 import { styles } from './CounterFields.styles';
 
 const EMOJI_FIELD_WIDTH = 68;
-const MAX_EMOJI_FIELD_SCALE = 1.6;
+const MAX_EMOJI_FIELD_SCALE = 1.25;
 
 interface CounterFieldsProps {
   form: CounterForm;
@@ -27,14 +28,13 @@ export function CounterFields({
   const { draft, nameFieldRef, nameError, emojiError } = form;
   const isEmojiVisible = useIsEmojiVisible();
   const { fontScale } = useWindowDimensions();
-  const emojiFieldLayout = {
-    width: EMOJI_FIELD_WIDTH * Math.min(fontScale, MAX_EMOJI_FIELD_SCALE),
-  };
+  const emojiFieldScale = Math.min(fontScale, MAX_EMOJI_FIELD_SCALE);
+  const emojiFieldWidth = EMOJI_FIELD_WIDTH * emojiFieldScale;
 
   return (
     <View>
       <View style={styles.row}>
-        <View style={emojiFieldLayout}>
+        <View style={{ width: emojiFieldWidth }}>
           <TextField
             label="Emoji"
             value={draft.emoji ?? ''}
@@ -47,7 +47,12 @@ export function CounterFields({
             onChangeText={form.changeEmojiText}
           />
           {draft.emoji === null && (
-            <View style={styles.emojiPlaceholder}>
+            <View
+              style={[
+                styles.emojiPlaceholder,
+                { minHeight: sizes.control * emojiFieldScale },
+              ]}
+            >
               <Icon name="emoticon-outline" tone="muted" />
             </View>
           )}
@@ -73,7 +78,9 @@ export function CounterFields({
         />
       </View>
       <FieldError message={emojiError} />
-      <FieldError message={nameError} />
+      <View style={{ paddingStart: emojiFieldWidth + spacing.sm }}>
+        <FieldError message={nameError} />
+      </View>
       {draft.emoji !== null && !isEmojiVisible && (
         <Typography variant="caption" tone="muted" style={styles.note}>
           Emoji are hidden. Show them in Settings.

@@ -10,6 +10,7 @@ import {
   TextField,
   Typography,
   useCloseRoute,
+  useIsNarrowForText,
   useIsShortWindow,
   useSubmitHandler,
 } from '@fivebar/shared-ui';
@@ -33,6 +34,7 @@ export function CounterListEditorSheet({
   const actions = useActions();
   const closeRoute = useCloseRoute();
   const isShortWindow = useIsShortWindow();
+  const isNarrowForText = useIsNarrowForText();
   const { palette, usedColors } = useGroupColors();
   const [text, setText] = useState(route.params?.firstName ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -62,7 +64,7 @@ export function CounterListEditorSheet({
     <View style={isShortWindow && styles.headerSummary}>
       <FieldError message={error} />
       <View style={styles.summaryRow}>
-        {hasNames && (
+        {hasNames && !isNarrowForText && (
           <AvatarStack
             counters={createDrafts(avatarNames, palette, usedColors)}
             totalCount={lines.length}
@@ -73,6 +75,7 @@ export function CounterListEditorSheet({
         <Typography
           variant="caption"
           weight="medium"
+          maxFontSizeMultiplier={1.5}
           tone={hasNames ? 'default' : 'muted'}
           style={styles.count}
         >

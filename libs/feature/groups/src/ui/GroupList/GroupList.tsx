@@ -1,6 +1,6 @@
 import { formatRelativeTime } from '@fivebar/shared-domain';
 import type { GroupSummary } from '@fivebar/shared-store';
-import { layoutStyles } from '@fivebar/shared-ui';
+import { BottomInsetSpacer, layoutStyles } from '@fivebar/shared-ui';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
@@ -31,6 +31,7 @@ export function GroupList({ groups, nowMs }: GroupListProps) {
       <FlatList
         data={groups}
         windowSize={RENDER_WINDOW_SIZE}
+        ListFooterComponent={BottomInsetSpacer}
         contentContainerStyle={[layoutStyles.screenContent, styles.content]}
         renderItem={({ item: group }) => (
           <GroupRow

@@ -29,6 +29,7 @@ export function GroupListScreen({ navigation }: ScreenProps<'GroupList'>) {
 
   return (
     <ScreenContainer
+      isEdgeToEdge
       floatingAction={
         hasGroups && (
           <IconButton

@@ -5,6 +5,7 @@ import {
   AvatarStack,
   SwipeableRow,
   Typography,
+  useIsNarrowForText,
   useSubmitHandler,
 } from '@fivebar/shared-ui';
 import { memo } from 'react';
@@ -15,6 +16,7 @@ import { styles } from './GroupRow.styles';
 /** The window width, at font scale 1, that fits the avatars beside three lines of text. */
 const MIN_WIDE_LAYOUT_WIDTH = 375;
 const NARROW_AVATAR_SIZE = 28;
+const LONG_NAME_LENGTH = 24;
 
 interface GroupRowProps {
   group: GroupSummary;
@@ -34,6 +36,7 @@ export const GroupRow = memo(function GroupRow({
   const { id: groupId, name, counters } = group;
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDE_LAYOUT_WIDTH;
+  const isNarrowForText = useIsNarrowForText();
   const leaderText = getLeaderText(group);
   const countText = formatCount(counters.length, 'counter');
 
@@ -64,10 +67,15 @@ export const GroupRow = memo(function GroupRow({
       >
         <View style={styles.text}>
           <View style={styles.titleLine}>
-            <Typography variant="heading" numberOfLines={3} style={styles.name}>
+            <Typography
+              variant="heading"
+              fontSize={name.length > LONG_NAME_LENGTH ? 18 : undefined}
+              numberOfLines={3}
+              style={styles.name}
+            >
               {name}
             </Typography>
-            {isNarrow && (
+            {isNarrow && !isNarrowForText && (
               <AvatarStack counters={counters} size={NARROW_AVATAR_SIZE} />
             )}
           </View>

@@ -14,7 +14,7 @@ export function HistoryScreen() {
   const [view, setView] = useState<'results' | 'standings'>('results');
 
   return (
-    <ScreenContainer>
+    <ScreenContainer isEdgeToEdge>
       <SegmentedHeader
         title="History"
         subtitle={groupName}

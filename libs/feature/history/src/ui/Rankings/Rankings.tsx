@@ -49,7 +49,11 @@ function WinnerBand({ entry }: { entry: ResultEntry }) {
               Winner
             </Typography>
           </View>
-          <Typography variant="heading" color={foregroundColor}>
+          <Typography
+            variant="heading"
+            color={foregroundColor}
+            maxFontSizeMultiplier={1.5}
+          >
             {counterName}
           </Typography>
         </View>
@@ -81,7 +85,11 @@ function RankingRow({ entry }: { entry: ResultEntry }) {
         style={styles.rank}
       />
       <CounterAvatar {...getCounterIdentity(entry)} />
-      <Typography variant="label" style={styles.name}>
+      <Typography
+        variant="label"
+        maxFontSizeMultiplier={1.5}
+        style={styles.name}
+      >
         {entry.counterName}
       </Typography>
       <ScoreText

@@ -45,10 +45,18 @@ export function ResultCard({
         >
           <View style={styles.card}>
             <View style={styles.header}>
-              <Typography role="heading" variant="heading">
+              <Typography
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.4}
+              >
                 {groupName}
               </Typography>
-              <Typography variant="caption" tone="muted">
+              <Typography
+                variant="caption"
+                tone="muted"
+                maxFontSizeMultiplier={1.4}
+              >
                 {formatFullDateAndTime(savedAt)}
               </Typography>
             </View>

@@ -11,6 +11,7 @@ import {
   SegmentedHeader,
   StaticRoundsTable,
   Typography,
+  useIsShortWindow,
   useRoundsLayout,
   useSubmitHandler,
 } from '@fivebar/shared-ui';
@@ -49,6 +50,7 @@ export function ResultDetail({
   const { deleteResult, shareViewImage } = useActions();
   const isSharing = useAppState((state) => state.isSharing);
   const imageRef = useRef<ComponentRef<typeof View>>(null);
+  const isShortWindow = useIsShortWindow();
   const [view, setView] = useState<ResultView>('rankings');
   const [pixelCount, setPixelCount] = useState(0);
 
@@ -67,26 +69,30 @@ export function ResultDetail({
     void shareViewImage(imageRef, `${view}-${formatIsoDate(savedAt)}.png`);
   }
 
+  const shareButton = (
+    <PillButton
+      variant={isShortWindow ? 'text' : 'primary'}
+      label="Share"
+      icon="share-variant-outline"
+      isLoading={isSharing}
+      isDisabled={isTooLargeForImage}
+      onPress={shareImage}
+    />
+  );
+
   return (
-    <ScreenContainer
-      footer={
-        <PillButton
-          label="Share"
-          icon="share-variant-outline"
-          isLoading={isSharing}
-          isDisabled={isTooLargeForImage}
-          onPress={shareImage}
-        />
-      }
-    >
+    <ScreenContainer footer={!isShortWindow && shareButton}>
       <SegmentedHeader
         title="Result"
         actions={
-          <IconButton
-            icon="trash-can-outline"
-            label="Delete result"
-            onPress={deleteAndGoBack}
-          />
+          <>
+            {isShortWindow && shareButton}
+            <IconButton
+              icon="trash-can-outline"
+              label="Delete result"
+              onPress={deleteAndGoBack}
+            />
+          </>
         }
         options={columns.length > 0 ? ALL_OPTIONS : SCORE_OPTIONS}
         value={view}

@@ -7,6 +7,7 @@ import {
   type ResultSummary,
 } from '@fivebar/shared-store';
 import {
+  BottomInsetSpacer,
   EmptyState,
   layoutStyles,
   SectionLabel,
@@ -57,6 +58,7 @@ export function ResultList() {
       renderItem={renderResult}
       onEndReached={loadNextPage}
       ItemSeparatorComponent={CardSeparator}
+      ListFooterComponent={BottomInsetSpacer}
       contentContainerStyle={[layoutStyles.screenContent, styles.content]}
     />
   );

@@ -9,14 +9,16 @@ import {
   ScoreText,
   SwipeableRow,
   Typography,
+  useIsNarrowForText,
   useSubmitHandler,
 } from '@fivebar/shared-ui';
 import { getCounterIdentity } from '../../resultEntries';
 import { styles } from './ResultRow.styles';
 
-const MAX_HEADLINE_LENGTH = 24;
+const MAX_HEADLINE_LENGTHS = { wide: 24, narrow: 12 };
 const MAX_LARGE_SCORE = 9999;
-const MIN_WINDOW_WIDTH_WITH_CHEVRON = 360;
+/** The window width, at font scale 1, that fits the chevron and a wide headline. */
+const MIN_WIDE_LAYOUT_WIDTH = 360;
 
 interface ResultRowProps {
   result: ResultSummary;
@@ -29,8 +31,9 @@ export const ResultRow = memo(function ResultRow({
 }: ResultRowProps) {
   const navigation = useAppNavigation();
   const { deleteResult } = useActions();
-  const hasChevron =
-    useWindowDimensions().width >= MIN_WINDOW_WIDTH_WITH_CHEVRON;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const isNarrowForText = useIsNarrowForText();
   const openResult = useSubmitHandler(() =>
     navigation.navigate('ResultDetail', { resultId: id }),
   );
@@ -39,7 +42,8 @@ export const ResultRow = memo(function ResultRow({
   const score = winners[0]?.score ?? 0;
   // A long list of names moves below the headline, where it has the card's full width.
   const hasNameList =
-    winners.length > 1 && winnerNames.length > MAX_HEADLINE_LENGTH;
+    winners.length > 1 &&
+    winnerNames.length > MAX_HEADLINE_LENGTHS[isWide ? 'wide' : 'narrow'];
 
   return (
     <SwipeableRow
@@ -56,21 +60,28 @@ export const ResultRow = memo(function ResultRow({
       style={styles.card}
     >
       <View style={styles.summary}>
-        <AvatarStack
-          counters={winners.map(getCounterIdentity)}
-          maxVisibleCount={winners.length > 2 ? 1 : 2}
-          size={winners.length > 1 ? 32 : 44}
-        />
+        {!isNarrowForText && (
+          <AvatarStack
+            counters={winners.map(getCounterIdentity)}
+            maxVisibleCount={winners.length > 2 ? 1 : 2}
+            size={winners.length > 1 ? 32 : 44}
+          />
+        )}
         <View style={styles.description}>
           <View style={styles.headline}>
-            <Typography variant="heading" fontSize={18} style={styles.names}>
+            <Typography
+              variant="heading"
+              fontSize={18}
+              maxFontSizeMultiplier={1.6}
+              style={styles.names}
+            >
               {hasNameList ? `${winners.length} winners` : winnerNames}
             </Typography>
             <View role="img" aria-label={winners.length > 1 ? 'tied' : 'won'}>
               <Icon name="crown" size={18} tone="muted" />
             </View>
           </View>
-          <Typography fontSize={14} tone="muted">
+          <Typography fontSize={14} maxFontSizeMultiplier={1.6} tone="muted">
             {formatDayAndTime(savedAt)}
           </Typography>
         </View>
@@ -80,7 +91,7 @@ export const ResultRow = memo(function ResultRow({
             fontSize={Math.abs(score) > MAX_LARGE_SCORE ? 18 : 26}
             maxFontSizeMultiplier={1.3}
           />
-          {hasChevron && <Icon name="chevron-right" tone="muted" />}
+          {isWide && <Icon name="chevron-right" tone="muted" />}
         </View>
       </View>
       {hasNameList && (

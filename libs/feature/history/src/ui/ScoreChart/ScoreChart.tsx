@@ -47,15 +47,21 @@ function ChartRow({ entry, scale, width }: ChartRowProps) {
     >
       <View style={[styles.labels, { paddingStart: labelIndent }]}>
         <View style={styles.label}>
-          {emoji !== null && <Typography>{emoji}</Typography>}
-          <Typography variant="label" style={styles.name}>
+          {emoji !== null && (
+            <Typography maxFontSizeMultiplier={1.5}>{emoji}</Typography>
+          )}
+          <Typography
+            variant="label"
+            maxFontSizeMultiplier={1.5}
+            style={styles.name}
+          >
             {counterName}
           </Typography>
         </View>
         <ScoreText
           value={score}
           variant="button"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.5}
           style={styles.score}
         />
       </View>

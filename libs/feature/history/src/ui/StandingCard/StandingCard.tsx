@@ -12,6 +12,7 @@ import {
   ScoreText,
   Typography,
   useCounterColors,
+  useIsNarrowForText,
 } from '@fivebar/shared-ui';
 import { createStyles } from './StandingCard.styles';
 
@@ -35,6 +36,7 @@ export const StandingCard = memo(function StandingCard({
   } = standing;
   const styles = useThemedStyles(createStyles);
   const { fillStyle } = useCounterColors(colorHex);
+  const isNarrowForText = useIsNarrowForText();
   const wins = formatCount(winCount, 'win');
   const winRateWidth = { width: `${(100 * winCount) / gameCount}%` } as const;
   const statistics = [
@@ -51,12 +53,14 @@ export const StandingCard = memo(function StandingCard({
       style={styles.card}
     >
       <View style={styles.header}>
-        <CounterAvatar
-          name={name}
-          colorHex={colorHex}
-          emoji={emoji}
-          size={44}
-        />
+        {!isNarrowForText && (
+          <CounterAvatar
+            name={name}
+            colorHex={colorHex}
+            emoji={emoji}
+            size={44}
+          />
+        )}
         <View style={styles.record}>
           <View style={styles.headline}>
             <Typography
@@ -87,8 +91,12 @@ export const StandingCard = memo(function StandingCard({
       <View style={styles.statistics}>
         {statistics.map(({ label, value }) => (
           <View key={label} style={styles.statistic}>
-            <ScoreText value={value} fontSize={18} />
-            <Typography fontSize={14} tone="muted">
+            <ScoreText
+              value={value}
+              fontSize={18}
+              maxFontSizeMultiplier={1.5}
+            />
+            <Typography fontSize={14} maxFontSizeMultiplier={1.5} tone="muted">
               {label}
             </Typography>
           </View>

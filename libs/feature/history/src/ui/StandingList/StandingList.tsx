@@ -1,6 +1,11 @@
 import { FlatList } from 'react-native';
 import { useQuery } from '@fivebar/shared-store';
-import { EmptyState, layoutStyles, useCloseRoute } from '@fivebar/shared-ui';
+import {
+  BottomInsetSpacer,
+  EmptyState,
+  layoutStyles,
+  useCloseRoute,
+} from '@fivebar/shared-ui';
 import { CardSeparator } from '../CardSeparator/CardSeparator';
 import { StandingCard } from '../StandingCard/StandingCard';
 
@@ -32,6 +37,7 @@ export function StandingList() {
         />
       )}
       ItemSeparatorComponent={CardSeparator}
+      ListFooterComponent={BottomInsetSpacer}
       contentContainerStyle={layoutStyles.screenContent}
     />
   );

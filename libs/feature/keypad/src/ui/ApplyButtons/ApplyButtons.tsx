@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import type { Keypad } from '../../hooks/useKeypad';
 import { styles } from './ApplyButtons.styles';
 
+// A wrapped label would move the keys while the user types.
+const MAX_FONT_SCALE = 1.2;
+
 export function ApplyButtons({ keypad }: { keypad: Keypad }) {
   const { sequence, isEmpty, canApply } = keypad;
   const nextButton = isEmpty
@@ -20,10 +23,16 @@ export function ApplyButtons({ keypad }: { keypad: Keypad }) {
   return (
     <View style={styles.row}>
       {sequence.hasNext && (
-        <PillButton {...nextButton} variant="secondary" style={styles.button} />
+        <PillButton
+          {...nextButton}
+          variant="secondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.button}
+        />
       )}
       <PillButton
         label="Apply"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         isDisabled={!canApply}
         onPress={keypad.applyAndClose}
         style={styles.button}

@@ -7,6 +7,7 @@ import {
   isolateLeftToRight,
   PillButton,
   Typography,
+  useIsNarrowForText,
   useSubmitHandler,
 } from '@fivebar/shared-ui';
 import { ScrollView, View } from 'react-native';
@@ -28,6 +29,7 @@ export function QuickValueChips({
   onPressValue,
 }: QuickValueChipsProps) {
   const navigation = useAppNavigation();
+  const isNarrowForText = useIsNarrowForText();
   const quickValues = useAppState((state) => state.quickValues);
   const editButton = {
     label: 'Edit chips',
@@ -56,7 +58,9 @@ export function QuickValueChips({
           />
         ))}
       </ScrollView>
-      {isCompact || quickValues.length > MAX_CHIP_COUNT_BESIDE_LABEL ? (
+      {isCompact ||
+      isNarrowForText ||
+      quickValues.length > MAX_CHIP_COUNT_BESIDE_LABEL ? (
         <IconButton
           {...editButton}
           icon="pencil-outline"

@@ -1,7 +1,11 @@
 import { formatScore, moveItem } from '@fivebar/shared-domain';
 import { useActions } from '@fivebar/shared-store';
 import { spacing } from '@fivebar/shared-theme';
-import { announceMessage, layoutStyles } from '@fivebar/shared-ui';
+import {
+  announceMessage,
+  BottomInsetSpacer,
+  layoutStyles,
+} from '@fivebar/shared-ui';
 import { useState } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -62,6 +66,7 @@ export function QuickValueList({ quickValues }: QuickValueListProps) {
           />
         )}
       />
+      <BottomInsetSpacer />
     </Animated.ScrollView>
   );
 }

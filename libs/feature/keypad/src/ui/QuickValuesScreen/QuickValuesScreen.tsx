@@ -8,7 +8,7 @@ export function QuickValuesScreen() {
   const quickValues = useAppState((state) => state.quickValues);
 
   return (
-    <ScreenContainer>
+    <ScreenContainer isEdgeToEdge>
       <ScreenHeader
         title="Quick values"
         subtitle={`${quickValues.length} of ${MAX_QUICK_VALUE_COUNT}`}

@@ -6,6 +6,7 @@ import {
 } from '@fivebar/shared-domain';
 import { useAppStore, usePagedQuery } from '@fivebar/shared-store';
 import {
+  BottomInsetSpacer,
   EmptyState,
   layoutStyles,
   SectionLabel,
@@ -65,6 +66,7 @@ export function ChangeList() {
       keyExtractor={({ sequence }) => String(sequence)}
       renderItem={renderChange}
       onEndReached={loadNextPage}
+      ListFooterComponent={BottomInsetSpacer}
       contentContainerStyle={layoutStyles.screenContent}
     />
   );

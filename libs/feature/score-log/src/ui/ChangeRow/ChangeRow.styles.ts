@@ -20,7 +20,14 @@ export const createStyles = ({ colors }: Theme) =>
       gap: spacing.md,
       paddingVertical: spacing.sm,
     },
+    stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
     dividedRow: { borderTopWidth: 1, borderColor: colors.surfaceRaised },
     description: { flex: 1 },
     scores: { alignItems: 'flex-end' },
+    stackedScores: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      justifyContent: 'space-between',
+    },
   });

@@ -12,6 +12,7 @@ import {
   isolateLeftToRight,
   ScoreText,
   Typography,
+  useIsNarrowForText,
 } from '@fivebar/shared-ui';
 import { formatChangeDetail } from '../../changeDetail';
 import { createStyles } from './ChangeRow.styles';
@@ -29,6 +30,7 @@ export const ChangeRow = memo(function ChangeRow({
   isLast,
 }: ChangeRowProps) {
   const styles = useThemedStyles(createStyles);
+  const isNarrowForText = useIsNarrowForText();
   const tracksRounds = useBoard(({ group }) => group.tracksRounds);
   const counter = useBoard(({ counters }) =>
     counters.find(({ id }) => id === change.counterId),
@@ -49,9 +51,17 @@ export const ChangeRow = memo(function ChangeRow({
         isLast && styles.lastCard,
       ]}
     >
-      <View style={[styles.row, !isFirst && styles.dividedRow]}>
-        <CounterAvatar name={name} colorHex={colorHex} emoji={emoji} />
-        <View style={styles.description}>
+      <View
+        style={[
+          styles.row,
+          isNarrowForText && styles.stackedRow,
+          !isFirst && styles.dividedRow,
+        ]}
+      >
+        {!isNarrowForText && (
+          <CounterAvatar name={name} colorHex={colorHex} emoji={emoji} />
+        )}
+        <View style={!isNarrowForText && styles.description}>
           <Typography variant="button" numberOfLines={1}>
             {name}
           </Typography>
@@ -59,7 +69,7 @@ export const ChangeRow = memo(function ChangeRow({
             {detail}
           </Typography>
         </View>
-        <View style={styles.scores}>
+        <View style={isNarrowForText ? styles.stackedScores : styles.scores}>
           <ScoreText
             value={change.delta}
             isDelta

@@ -5,6 +5,7 @@ import {
   PillButton,
   ScreenContainer,
   SegmentedHeader,
+  useIsShortWindow,
 } from '@fivebar/shared-ui';
 import { ChangeList } from '../ChangeList/ChangeList';
 import { GameRounds } from '../GameRounds/GameRounds';
@@ -21,21 +22,25 @@ export function ScoreLogScreen({ route }: ScreenProps<'ScoreLog'>) {
   const [selectedView, setSelectedView] = useState(route.params.initialView);
   const isRoundsView = hasRounds && selectedView === 'rounds';
 
+  const isShortWindow = useIsShortWindow();
+  const nextRoundButton = (
+    <PillButton
+      variant={isShortWindow ? 'text' : 'primary'}
+      label="Next round"
+      icon="skip-next-outline"
+      onPress={startNextRound}
+    />
+  );
+
   return (
     <ScreenContainer
-      footer={
-        isRoundsView && (
-          <PillButton
-            label="Next round"
-            icon="skip-next-outline"
-            onPress={startNextRound}
-          />
-        )
-      }
+      isEdgeToEdge={!isRoundsView}
+      footer={isRoundsView && !isShortWindow && nextRoundButton}
     >
       <SegmentedHeader
         title="Score log"
         subtitle={groupName}
+        actions={hasRounds && isShortWindow && nextRoundButton}
         options={hasRounds ? [ROUNDS_OPTION, CHANGES_OPTION] : [CHANGES_OPTION]}
         value={selectedView}
         onChange={setSelectedView}

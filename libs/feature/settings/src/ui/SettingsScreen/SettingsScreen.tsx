@@ -2,6 +2,7 @@ import { formatCount } from '@fivebar/shared-domain';
 import type { ScreenProps } from '@fivebar/shared-navigation';
 import { useActions, useAppState } from '@fivebar/shared-store';
 import {
+  BottomInsetSpacer,
   layoutStyles,
   ListRow,
   Panel,
@@ -45,7 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const quickValueCount = useAppState((state) => state.quickValues.length);
 
   return (
-    <ScreenContainer>
+    <ScreenContainer isEdgeToEdge>
       <ScreenHeader title="Settings" navigationButton="back" />
       <ScrollView
         contentContainerStyle={[layoutStyles.screenContent, styles.content]}
@@ -98,6 +99,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             A backup is one file with your groups, history and settings.
             Restoring it never overwrites a group.
           </Typography>
+          <BottomInsetSpacer />
         </View>
       </ScrollView>
     </ScreenContainer>

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { styles } from './WheelResult.styles';
 
 const AVATAR_SIZE = 64;
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.2;
 
 function getNameFontSize(name: string): number {
   const length = getNameLength(name);

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing, type Theme } from '@fivebar/shared-theme';
+import { radii, type Theme } from '@fivebar/shared-theme';
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -9,6 +9,6 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       backgroundColor: colors.surface,
     },
-    overlapping: { marginStart: -spacing.md },
+
     overflow: { backgroundColor: colors.surfaceRaised },
   });

@@ -8,6 +8,9 @@ import {
 import { Disc } from '../Disc/Disc';
 import { createStyles } from './AvatarStack.styles';
 
+/** The width of each avatar that the next one leaves visible, which fits its initial. */
+const VISIBLE_WIDTH = 23;
+
 interface AvatarStackProps {
   counters: readonly CounterIdentity[];
   /** Defaults to counters.length. Counters beyond the visible avatars are shown as "+N". */
@@ -24,15 +27,13 @@ export function AvatarStack({
 }: AvatarStackProps) {
   const styles = useThemedStyles(createStyles);
   const visibleCounters = counters.slice(0, maxVisibleCount);
+  const overlap = { marginStart: VISIBLE_WIDTH - size };
   const overflowCount = totalCount - visibleCounters.length;
 
   return (
     <View aria-hidden style={styles.stack}>
       {visibleCounters.map(({ name, colorHex, emoji }, index) => (
-        <View
-          key={index}
-          style={[styles.item, index > 0 && styles.overlapping]}
-        >
+        <View key={index} style={[styles.item, index > 0 && overlap]}>
           <CounterAvatar
             name={name}
             colorHex={colorHex}
@@ -42,7 +43,7 @@ export function AvatarStack({
         </View>
       ))}
       {overflowCount > 0 && (
-        <View style={[styles.item, styles.overlapping]}>
+        <View style={[styles.item, overlap]}>
           <Disc
             text={isolateLeftToRight(`+${overflowCount}`)}
             size={size}

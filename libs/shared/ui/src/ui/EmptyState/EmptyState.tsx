@@ -1,5 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useActiveTheme } from '@fivebar/shared-theme';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
+import { BottomInsetSpacer } from '../BottomInsetSpacer/BottomInsetSpacer';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { PillButton, type PillButtonProps } from '../PillButton/PillButton';
 import { StrokeDrawing } from '../StrokeDrawing/StrokeDrawing';
@@ -8,7 +10,7 @@ import { styles } from './EmptyState.styles';
 import { illustrations, type IllustrationName } from './illustrations';
 
 const ILLUSTRATION_SIZE = 144;
-const SHORT_WINDOW_ILLUSTRATION_SIZE = 72;
+const SMALL_ILLUSTRATION_SIZE = 72;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -26,25 +28,37 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps) {
   const { colors } = useActiveTheme();
-  const size = useIsShortWindow()
-    ? SHORT_WINDOW_ILLUSTRATION_SIZE
-    : ILLUSTRATION_SIZE;
+  const isShortWindow = useIsShortWindow();
+  const isNarrowForText = useIsNarrowForText();
+  const size =
+    isShortWindow || isNarrowForText
+      ? SMALL_ILLUSTRATION_SIZE
+      : ILLUSTRATION_SIZE;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StrokeDrawing
-        strokes={illustrations[illustration](colors)}
-        size={size}
-      />
-      <Typography variant="heading" fontSize={26} role="heading" isCentered>
-        {title}
-      </Typography>
-      <Typography tone="muted" isCentered style={styles.helpText}>
-        {helpText}
-      </Typography>
-      <View style={styles.actions}>
-        {action && <PillButton style={styles.primaryAction} {...action} />}
-        {secondaryAction && <PillButton variant="text" {...secondaryAction} />}
+    <ScrollView contentContainerStyle={styles.scrollContent}>
+      <View style={[styles.content, isShortWindow && styles.shortContent]}>
+        <StrokeDrawing
+          strokes={illustrations[illustration](colors)}
+          size={size}
+        />
+        <Typography variant="heading" fontSize={26} role="heading" isCentered>
+          {title}
+        </Typography>
+        <Typography
+          tone="muted"
+          isCentered
+          style={!isShortWindow && styles.helpText}
+        >
+          {helpText}
+        </Typography>
+        <View style={[styles.actions, isShortWindow && styles.shortActions]}>
+          {action && <PillButton style={styles.primaryAction} {...action} />}
+          {secondaryAction && (
+            <PillButton variant="text" {...secondaryAction} />
+          )}
+        </View>
       </View>
+      <BottomInsetSpacer />
     </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, sizes, spacing, type Theme } from '@fivebar/shared-theme';
+import { sizes, spacing, type Theme } from '@fivebar/shared-theme';
 
 const textButton = {
   minHeight: sizes.touchTarget,
@@ -17,7 +17,7 @@ export const createStyles = ({ colors }: Theme) =>
       minHeight: sizes.control,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xs,
-      borderRadius: radii.pill,
+      borderRadius: sizes.control / 2,
     },
     primary: { backgroundColor: colors.accent },
     secondary: { backgroundColor: colors.surfaceRaised },

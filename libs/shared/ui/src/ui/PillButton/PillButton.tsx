@@ -27,6 +27,7 @@ export interface PillButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,6 +39,7 @@ export function PillButton({
   icon,
   isDisabled = false,
   isLoading = false,
+  maxFontSizeMultiplier = 1.5,
   style,
 }: PillButtonProps) {
   const styles = useThemedStyles(createStyles);
@@ -56,6 +58,7 @@ export function PillButton({
         variant="button"
         color={color}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { formatScore } from '@fivebar/shared-domain';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { CounterAvatar } from '../CounterAvatar/CounterAvatar';
 import { FeedbackPressable } from '../FeedbackPressable/FeedbackPressable';
@@ -23,7 +24,8 @@ interface CellProps {
 
 export function NameCell({ column, width }: CellProps) {
   const { name, colorHex, emoji } = column;
-  const avatarSize = useIsShortWindow() ? 22 : 36;
+  const isNarrowForText = useIsNarrowForText();
+  const avatarSize = useIsShortWindow() || isNarrowForText ? 22 : 36;
   return (
     <View style={[styles.cell, styles.nameCell, { width }]}>
       <CounterAvatar
@@ -96,7 +98,7 @@ export function TotalCell({ column, width }: CellProps) {
       aria-label={label}
       style={[styles.cell, { width }]}
     >
-      <ScoreText value={column.score} weight="bold" />
+      <ScoreText value={column.score} fontSize={19} weight="bold" />
     </View>
   );
 }

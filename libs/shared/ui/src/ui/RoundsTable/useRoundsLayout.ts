@@ -3,7 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { getColumnWidth, getRows, type RoundsColumn } from './roundsTableModel';
 
 const MAX_FONT_SCALE = 2;
-const ROW_HEIGHT = 48;
+const ROW_TEXT_HEIGHT = 26;
+const ROW_PADDING = 22;
 const LABEL_WIDTH = 46;
 
 /** Returns the table's rows and its cell sizes, which grow with the system font scale. */
@@ -15,7 +16,7 @@ export function useRoundsLayout(columns: readonly RoundsColumn[]) {
     const labelWidth = Math.ceil(LABEL_WIDTH * scale);
     return {
       rows: getRows(columns),
-      rowHeight: Math.ceil(ROW_HEIGHT * scale),
+      rowHeight: Math.ceil(ROW_TEXT_HEIGHT * scale) + ROW_PADDING,
       columnWidth,
       labelWidth,
       minTableWidth: labelWidth + columns.length * columnWidth,

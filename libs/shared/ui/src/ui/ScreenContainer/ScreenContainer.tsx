@@ -14,6 +14,8 @@ interface ScreenContainerProps {
   footerVariant?: 'plain' | 'panel';
   floatingAction?: ReactNode;
   isFullWidth?: boolean;
+  /** Extends children to the bottom edge. Their scroll view must end with BottomInsetSpacer. */
+  isEdgeToEdge?: boolean;
   /** False for a screen that renders its own ToastOutlet. */
   hasToastOutlet?: boolean;
 }
@@ -24,6 +26,7 @@ export function ScreenContainer({
   footerVariant = 'plain',
   floatingAction,
   isFullWidth = false,
+  isEdgeToEdge = false,
   hasToastOutlet = true,
 }: ScreenContainerProps) {
   const styles = useThemedStyles(createStyles);
@@ -33,7 +36,8 @@ export function ScreenContainer({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const bottomPadding = { paddingBottom: insets.bottom };
+  const bottomPadding = { paddingBottom: isEdgeToEdge ? 0 : insets.bottom };
+  const overlayMargin = { marginBottom: isEdgeToEdge ? insets.bottom : 0 };
   const hasFooter = Boolean(footer);
 
   return (
@@ -42,7 +46,7 @@ export function ScreenContainer({
         <View style={[styles.column, !isFullWidth && styles.limitedColumn]}>
           <View style={styles.body}>
             {children}
-            <View style={styles.overlay}>
+            <View style={[styles.overlay, overlayMargin]}>
               {hasToastOutlet && <ToastOutlet />}
               {Boolean(floatingAction) && (
                 <View style={styles.floatingAction}>{floatingAction}</View>

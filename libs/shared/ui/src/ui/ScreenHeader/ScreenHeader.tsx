@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useThemedStyles } from '@fivebar/shared-theme';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useCloseRoute } from '../../hooks/useSubmitHandler';
 import { IconButton } from '../IconButton/IconButton';
@@ -31,8 +32,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const styles = useThemedStyles(createStyles);
   const isShortWindow = useIsShortWindow();
+  const isNarrowForText = useIsNarrowForText();
   const closeRoute = useCloseRoute();
-  const isTitleReduced = isShortWindow || title.length > LONG_TITLE_LENGTH;
+  const isTitleReduced =
+    isShortWindow || isNarrowForText || title.length > LONG_TITLE_LENGTH;
 
   const navigationControl =
     navigationButton === 'back' ? (

@@ -7,6 +7,7 @@ export function SectionLabel({ style, ...textProps }: TypographyProps) {
       variant="section"
       tone="muted"
       role="heading"
+      maxFontSizeMultiplier={1.5}
       {...textProps}
       style={[styles.label, style]}
     />

@@ -9,7 +9,14 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       backgroundColor: colors.surfaceRaised,
     },
-    target: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
+    // Sized by their labels, so that a long one does not wrap while a short one has room.
+    target: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: '28%',
+      justifyContent: 'center',
+      paddingVertical: spacing.xs,
+    },
     segment: {
       alignItems: 'center',
       justifyContent: 'center',

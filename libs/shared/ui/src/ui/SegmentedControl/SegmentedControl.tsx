@@ -48,9 +48,9 @@ export function SegmentedControl<Value>({
               {option.renderLabel?.(tone) ?? (
                 <Typography
                   fontSize={16}
-                  weight={isSelected ? 'semibold' : 'medium'}
+                  weight="medium"
                   tone={tone}
-                  maxFontSizeMultiplier={1.5}
+                  maxFontSizeMultiplier={1.3}
                   isCentered
                 >
                   {option.label}

@@ -22,6 +22,7 @@ export function SegmentedHeader<Value>({
   options,
   value,
   onChange,
+  subtitle,
   ...headerProps
 }: SegmentedHeaderProps<Value>) {
   const isShortWindow = useIsShortWindow();
@@ -34,9 +35,15 @@ export function SegmentedHeader<Value>({
       style={isShortWindow ? styles.inlineControl : styles.control}
     />
   );
+  const inlineControl = isShortWindow && control;
+
   return (
     <>
-      <ScreenHeader {...headerProps} accessory={isShortWindow && control} />
+      <ScreenHeader
+        {...headerProps}
+        subtitle={inlineControl ? undefined : subtitle}
+        accessory={inlineControl}
+      />
       {!isShortWindow && control}
     </>
   );

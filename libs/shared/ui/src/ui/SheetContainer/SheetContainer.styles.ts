@@ -32,10 +32,10 @@ export const createStyles = ({ colors }: Theme) =>
     tallHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
     grabber: {
       position: 'absolute',
-      top: spacing.sm,
+      top: 6,
       start: '50%',
       width: GRABBER_WIDTH,
-      height: 5,
+      height: 4,
       marginStart: -GRABBER_WIDTH / 2,
       borderRadius: radii.pill,
       backgroundColor: colors.outline,

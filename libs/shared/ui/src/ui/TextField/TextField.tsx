@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { getNameLength } from '@fivebar/shared-domain';
 import { useActiveTheme, useThemedStyles } from '@fivebar/shared-theme';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { FieldError } from '../FieldError/FieldError';
 import { ScoreText } from '../ScoreText/ScoreText';
 import { SectionLabel } from '../SectionLabel/SectionLabel';
@@ -49,7 +50,9 @@ export function TextField({
   const { colors, isDark } = useActiveTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const isNarrowForText = useIsNarrowForText();
   const length = getNameLength(value);
+  const isTooLong = lengthLimit !== undefined && length > lengthLimit;
 
   return (
     <View style={style}>
@@ -69,7 +72,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           selectionColor={colors.outline}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={1.6}
           disableFullscreenUI
           {...inputProps}
           value={value}
@@ -87,11 +90,11 @@ export function TextField({
             isCentered && styles.centered,
           ]}
         />
-        {lengthLimit !== undefined && (
+        {lengthLimit !== undefined && (isTooLong || !isNarrowForText) && (
           <ScoreText
             value={`${length}/${lengthLimit}`}
             variant="caption"
-            tone={length > lengthLimit ? 'danger' : 'muted'}
+            tone={isTooLong ? 'danger' : 'muted'}
             maxFontSizeMultiplier={1.3}
             style={styles.length}
           />

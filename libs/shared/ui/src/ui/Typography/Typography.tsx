@@ -2,6 +2,7 @@ import { Text, type TextProps } from 'react-native';
 import {
   fontFamilies,
   getFontMetrics,
+  getMaxFontScale,
   textStyles,
   type FontWeightName,
   type TextVariant,
@@ -40,5 +41,13 @@ export function Typography({
     isCentered && styles.centered,
     style,
   ];
-  return <Text maxFontSizeMultiplier={2} {...textProps} style={textStyle} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(
+        fontSize ?? textStyles[variant].fontSize,
+      )}
+      {...textProps}
+      style={textStyle}
+    />
+  );
 }
