@@ -5,7 +5,7 @@ import { fillField, getButton, tapButtons } from './support/userSteps';
 const ROW_SWIPE = { deltaX: -170, pauseMs: 200 };
 
 function getGroupRow(page: Page, groupName: string) {
-  return getButton(page, new RegExp(`^${groupName}, `));
+  return getButton(page, new RegExp(`^${groupName} `));
 }
 
 test.describe('the Groups list', () => {

@@ -47,7 +47,7 @@ test('the demo scenario leaves the saved data untouched', async ({ page }) => {
   await openApp(page);
   await expectScores(page, { Zoe: 1 });
   await tapButtons(page, 'Back');
-  await expect(getButton(page, /, updated /)).toHaveText([/Canasta/]);
+  await expect(getButton(page, / counters? · /)).toHaveText([/Canasta/]);
 });
 
 test('an unknown scenario is reported with the available names', async ({

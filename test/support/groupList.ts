@@ -11,5 +11,5 @@ export function launchOnGroupList(...sampleGroups) {
 }
 
 export function getGroupRow(groupName) {
-  return getButton(new RegExp(`^${groupName}, `));
+  return getButton(groupName);
 }

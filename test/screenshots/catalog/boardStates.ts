@@ -75,7 +75,7 @@ export const BOARD_STATES: Catalog = {
     steps: [
       tap(
         'Settings',
-        'Quick values',
+        /^Quick values/,
         'Delete 5',
         'Delete 10',
         'Delete 25',

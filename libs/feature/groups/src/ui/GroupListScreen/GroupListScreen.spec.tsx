@@ -1,7 +1,6 @@
 import {
   advanceTime,
   flushPromises,
-  getAccessibleNames,
   getButton,
   getGroupRow,
   INCLUDE_HIDDEN,
@@ -13,16 +12,16 @@ import {
   runAccessibilityAction,
   simulateAppState,
 } from '@fivebar/test/support';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
 const RUMMY = { name: 'Rummy', counters: ['Ana', 'Ben'], scores: [4, 9] };
 const HEARTS = { name: 'Hearts', counters: ['Chloé'] };
 
 function getListedGroupNames() {
-  return getAccessibleNames('button', { name: /, updated / }).map(
-    (name) => name.split(', ')[0],
-  );
+  return screen
+    .queryAllByRole('button', { name: / counters? · / })
+    .map((row) => within(row).getAllByText(/./)[0].props.children);
 }
 
 function getGroupListQueries(statements) {
@@ -61,7 +60,7 @@ describe('a row', () => {
     await launchOnGroupList(RUMMY);
 
     expect(getGroupRow('Rummy')).toHaveAccessibleName(
-      'Rummy, Ben leads with 9, 2 counters, updated just now',
+      /^Rummy ?Ben leads with 9 ?2 counters · just now/,
     );
   });
 

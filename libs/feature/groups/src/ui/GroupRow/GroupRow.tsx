@@ -47,7 +47,6 @@ export const GroupRow = memo(function GroupRow({
   return (
     <View style={styles.row}>
       <SwipeableRow
-        label={`${name}, ${leaderText}, ${countText}, updated ${updatedText}`}
         hasSwipeHint={hasSwipeHint}
         onPress={openBoard}
         onLongPress={() => navigation.navigate('GroupMenu', { groupId })}

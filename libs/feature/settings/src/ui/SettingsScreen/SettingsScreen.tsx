@@ -76,11 +76,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             <ListRow
               label="Quick values"
               icon="flash-outline"
-              trailing={
-                <Typography variant="caption" tone="muted">
-                  {formatCount(quickValueCount, 'chip')}
-                </Typography>
-              }
+              detail={formatCount(quickValueCount, 'chip')}
               hasChevron
               onPress={() => navigation.navigate('QuickValues')}
             />

@@ -5,6 +5,7 @@ import {
   runAccessibilityAction,
 } from '@fivebar/test/support';
 import { fireEvent } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { SwipeableRow } from './SwipeableRow';
 
 function renderRow() {
@@ -14,7 +15,9 @@ function renderRow() {
     { label: 'Delete', icon: 'trash-can-outline', onPress: onDelete },
   ];
   renderRoute(
-    <SwipeableRow label="Rummy" actions={actions} onPress={onPress} />,
+    <SwipeableRow actions={actions} onPress={onPress}>
+      <Text>Rummy</Text>
+    </SwipeableRow>,
   );
   return {
     row: getButton('Rummy'),

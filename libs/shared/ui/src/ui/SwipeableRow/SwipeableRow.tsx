@@ -11,8 +11,6 @@ import { ActionTiles, type RowAction } from './ActionTiles';
 import { ACTION_SLOT_WIDTH, createStyles } from './SwipeableRow.styles';
 
 interface SwipeableRowProps {
-  /** The accessible name of the row. Defaults to the text of children. */
-  label?: string;
   actions: readonly RowAction[];
   onPress: () => void;
   onLongPress?: () => void;
@@ -23,8 +21,8 @@ interface SwipeableRowProps {
   children: ReactNode;
 }
 
+/** The text of children is the row's accessible name, so voice control can use what is shown. */
 export function SwipeableRow({
-  label,
   actions,
   onPress,
   onLongPress,
@@ -68,8 +66,6 @@ export function SwipeableRow({
           role="button"
           // TalkBack presses at (0, 0), which this Pressable counts as outside without hitSlop.
           hitSlop={1}
-          // This Pressable passes props straight to a native view, which ignores aria-label.
-          accessibilityLabel={label}
           accessibilityActions={actions.map((action) => ({
             name: action.label,
             label: action.label,
