@@ -1,7 +1,9 @@
 import '@expo/metro-runtime';
+// Before the app, because Gesture Handler reads the direction when it is imported.
+import { directionProps } from './layoutDirection';
 import { registerRootComponent } from 'expo';
 import { FivebarRoot } from 'fivebar/src/FivebarRoot';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ignoreRetargetedClicks } from './ignoreRetargetedClicks';
 import { loadFonts } from './loadFonts';
 import { getPageElement } from './pageElements';
@@ -28,11 +30,6 @@ async function startPreview() {
     'simulated-insets',
     query.get('insets') === '1',
   );
-  const isRTL = query.get('dir') === 'rtl';
-  // react-native-web's I18nManager is a stub that always reports left-to-right.
-  I18nManager.getConstants = () => ({ isRTL, doLeftAndRightSwapInRTL: false });
-  // react-native-web takes the layout direction from a dir prop, which React Native's types lack.
-  const directionProps = { dir: isRTL ? 'rtl' : 'ltr' };
 
   const [services] = await Promise.all([
     loadServices(query.get('scenario')),

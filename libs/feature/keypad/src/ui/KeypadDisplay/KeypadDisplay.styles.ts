@@ -18,5 +18,4 @@ export const styles = StyleSheet.create({
   entryRow: { alignItems: 'baseline', marginTop: 'auto' },
   flexibleText: { flex: 1 },
   numericText: { flexShrink: 1 },
-  placeholder: { opacity: 0.6 },
 });

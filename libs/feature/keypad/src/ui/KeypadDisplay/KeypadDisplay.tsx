@@ -110,10 +110,8 @@ export function KeypadDisplay({
           value={formatEntry(input)}
           fontSize={isLongEntry ? sizes.longEntry : sizes.entry}
           aria-live="polite"
-          style={[
-            styles.numericText,
-            input.digits === '' && styles.placeholder,
-          ]}
+          weight={input.digits === '' ? 'regular' : 'semibold'}
+          style={styles.numericText}
         />
       </View>
     </View>

@@ -41,6 +41,8 @@ export const createStyles = ({ colors }: Theme) =>
       paddingVertical: spacing.md,
       textAlignVertical: 'top',
     },
+    // Unlike Text, TextInput does not mirror its alignment.
+    rightAligned: { textAlign: 'right' },
     centered: { paddingHorizontal: spacing.xs, textAlign: 'center' },
     length: { flexShrink: 0, marginEnd: spacing.lg },
   });

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { getNameLength } from '@fivebar/shared-domain';
 import { useActiveTheme, useThemedStyles } from '@fivebar/shared-theme';
+import { isRightToLeft } from '../../layoutDirection';
 import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { FieldError } from '../FieldError/FieldError';
 import { ScoreText } from '../ScoreText/ScoreText';
@@ -87,6 +88,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            isRightToLeft() && styles.rightAligned,
             isCentered && styles.centered,
           ]}
         />
