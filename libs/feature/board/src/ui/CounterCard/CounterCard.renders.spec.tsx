@@ -1,7 +1,6 @@
 import {
   advanceTime,
   createStoreWithGroup,
-  getButton,
   launchWithRenderCounter,
   tapPlus,
 } from '@fivebar/test/support';
