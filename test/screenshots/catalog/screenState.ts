@@ -41,12 +41,15 @@ export function hold(buttonName: Name): Step {
   return (page, touch) => touch.hold(getFirstButton(page, buttonName));
 }
 
+/** Reveals a row's actions. */
 export function swipe(buttonName: Name): Step {
-  return (page, touch) =>
-    touch.swipe(getFirstButton(page, buttonName), {
+  return async (page, touch) => {
+    await touch.swipe(getFirstButton(page, buttonName), {
       deltaX: -150,
       pauseMs: 200,
     });
+    await getButton(page, 'Delete').waitFor();
+  };
 }
 
 export function pickBackup(

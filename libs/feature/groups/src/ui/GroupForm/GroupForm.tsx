@@ -12,6 +12,8 @@ import {
   SegmentedControl,
   SheetContainer,
   TextField,
+  Typography,
+  useIsShortWindow,
   useSubmitHandler,
   type SegmentOption,
   type TextFieldRef,
@@ -19,6 +21,7 @@ import {
 import { useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { GroupFormErrors } from '../../groupForm';
+import { styles } from './GroupForm.styles';
 import { useGroupForm } from '../../hooks/useGroupForm';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import {
@@ -49,6 +52,7 @@ export function GroupForm({
   hasAutoFocus,
   onSubmit,
 }: GroupFormProps) {
+  const isShortWindow = useIsShortWindow();
   const nameFieldRef = useRef<TextFieldRef>(null);
   const [isScoringConfigExpanded, setIsScoringConfigExpanded] = useState(false);
   const [isScoreFocused, setIsScoreFocused] = useState(false);
@@ -79,12 +83,29 @@ export function GroupForm({
     setIsScoringConfigExpanded(!isScoringConfigExpanded);
   }
 
+  // In a short window Save joins the title, which leaves room for a field above the keyboard.
+  const shortHeader = (
+    <>
+      <Typography role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Typography>
+      <PillButton
+        label="Save"
+        onPress={submitForm}
+        style={styles.headerButton}
+      />
+    </>
+  );
+
   return (
     <SheetContainer
       title={title}
       bodyRef={scrollViewRef}
       hasUnsavedChanges={form.hasUnsavedChanges}
-      footer={<PillButton label="Save" onPress={submitForm} />}
+      headerContent={isShortWindow && shortHeader}
+      footer={
+        !isShortWindow && <PillButton label="Save" onPress={submitForm} />
+      }
     >
       <TextField
         ref={nameFieldRef}

@@ -67,6 +67,7 @@ export const StandingCard = memo(function StandingCard({
               variant="heading"
               fontSize={18}
               numberOfLines={2}
+              maxFontSizeMultiplier={1.6}
               style={styles.name}
             >
               {name}
