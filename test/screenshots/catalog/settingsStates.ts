@@ -1,3 +1,4 @@
+import { toggleSwitch } from '../../e2e/support/userSteps';
 import { pickBackup, tap, type Catalog } from './screenState';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
@@ -30,7 +31,12 @@ export const SETTINGS_STATES: Catalog = {
   },
   'toast-restored': {
     scenario: 'empty',
-    steps: [pickBackup(BACKUP_PATH), tap('Restore')],
+    steps: [
+      pickBackup(BACKUP_PATH),
+      // The backup's settings would fix the theme.
+      (page) => toggleSwitch(page, 'Also restore settings'),
+      tap('Restore'),
+    ],
     expectedText: /^Restored/,
   },
   'restore-bad-file': {

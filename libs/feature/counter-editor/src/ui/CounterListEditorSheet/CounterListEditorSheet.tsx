@@ -24,7 +24,7 @@ import {
 } from '../../nameList';
 import { styles } from './CounterListEditorSheet.styles';
 
-const VISIBLE_AVATAR_COUNT = 3;
+const VISIBLE_AVATAR_COUNT = 2;
 const VISIBLE_LINE_COUNT = 6;
 const SHORT_WINDOW_VISIBLE_LINE_COUNT = 3;
 

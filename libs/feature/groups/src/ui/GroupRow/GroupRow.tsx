@@ -69,7 +69,7 @@ export const GroupRow = memo(function GroupRow({
             <Typography
               variant="heading"
               fontSize={name.length > LONG_NAME_LENGTH ? 18 : undefined}
-              numberOfLines={3}
+              numberOfLines={4}
               style={styles.name}
             >
               {name}
