@@ -3,8 +3,11 @@ import { I18nManager } from 'react-native';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
+// The direction is fixed until the app restarts.
+const layoutConstants = I18nManager.getConstants();
+
 export function isRightToLeft(): boolean {
-  return I18nManager.getConstants().isRTL;
+  return layoutConstants.isRTL;
 }
 
 /** Keeps a sign left of its digits in a right-to-left layout. Otherwise returns text unchanged. */

@@ -49,7 +49,7 @@ test('renders the last counter after scrolling to the right edge', () => {
 });
 
 test('renders the last counter at the left edge of a right-to-left layout', () => {
-  jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: true });
+  jest.replaceProperty(I18nManager.getConstants(), 'isRTL', true);
   scrollTable('rounds-columns', { x: 0 });
   expect(screen.getByLabelText('Team 100, total: 300')).toBeOnTheScreen();
 });

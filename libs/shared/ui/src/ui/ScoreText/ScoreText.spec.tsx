@@ -11,7 +11,7 @@ test('ScoreText groups thousands after a true minus sign', () => {
 });
 
 test('ScoreText isolates the number in a right-to-left layout', () => {
-  jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: true });
+  jest.replaceProperty(I18nManager.getConstants(), 'isRTL', true);
 
   render(<ScoreText value={-15} />);
 
