@@ -1,16 +1,8 @@
-import {
-  formatCount,
-  formatScore,
-  hasReachedTarget,
-} from '@fivebar/shared-domain';
+import { formatCount, hasReachedTarget } from '@fivebar/shared-domain';
 import type { Board } from '@fivebar/shared-store';
-import { isolateLeftToRight } from '@fivebar/shared-ui';
+import { formatInlineScore } from '@fivebar/shared-ui';
 
 const MAX_NAMED_COUNTER_COUNT = 2;
-
-export function formatTargetScore(targetScore: number): string {
-  return isolateLeftToRight(formatScore(targetScore));
-}
 
 /** Says who has reached the target score, or returns null if no counter has. */
 export function getTargetMessage(board: Board): string | null {
@@ -27,5 +19,5 @@ export function getTargetMessage(board: Board): string | null {
     names.length <= MAX_NAMED_COUNTER_COUNT
       ? names.join(' and ')
       : formatCount(names.length, 'counter');
-  return `${subject} reached ${formatTargetScore(group.targetScore)}`;
+  return `${subject} reached ${formatInlineScore(group.targetScore)}`;
 }

@@ -1,12 +1,12 @@
 import {
-  formatScore,
+  formatNumber,
   getNameLength,
   getWinningDirection,
   MAX_COUNTER_NAME_LENGTH,
   rankCounters,
 } from '@fivebar/shared-domain';
 import type { GroupSummary } from '@fivebar/shared-store';
-import { formatInlineScore } from './scoreFormat';
+import { formatInlineScore } from '@fivebar/shared-ui';
 
 export function getLeaderText(group: GroupSummary): string {
   const leaders = rankCounters(
@@ -25,5 +25,5 @@ export function getLeaderText(group: GroupSummary): string {
   const names = `${firstLeader.name} and ${secondLeader.name}`;
   return leaders.length === 2 && getNameLength(names) <= MAX_COUNTER_NAME_LENGTH
     ? `${names} lead with ${score}`
-    : `${formatScore(leaders.length)}-way tie at ${score}`;
+    : `${formatNumber(leaders.length)}-way tie at ${score}`;
 }

@@ -4,7 +4,7 @@ import {
   validateTargetScore,
   type GroupFormValues,
 } from './groupForm';
-import { formatInlineScore } from './scoreFormat';
+import { formatInlineScore } from '@fivebar/shared-ui';
 
 /** The state of a stored group that decides what a new initial score does. */
 export interface GameInProgress {

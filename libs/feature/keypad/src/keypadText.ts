@@ -1,6 +1,6 @@
 import {
   applyDelta,
-  formatScore,
+  formatNumber,
   getKeypadDelta,
   MINUS_SIGN,
   type KeypadMode,
@@ -16,12 +16,12 @@ const OPERATORS: Record<KeypadMode, string> = {
 };
 
 export function formatQuickValue(mode: KeypadMode, value: number): string {
-  return OPERATORS[mode] + formatScore(value);
+  return OPERATORS[mode] + formatNumber(value);
 }
 
 /** Formats the entry with its sign. An entry without digits is formatted as 0. */
 export function formatEntry({ mode, digits, isNegative }: KeypadInput): string {
-  const magnitude = formatScore(Number(digits));
+  const magnitude = formatNumber(Number(digits));
   if (mode !== 'set') return OPERATORS[mode] + magnitude;
   return isNegative ? MINUS_SIGN + magnitude : magnitude;
 }
@@ -37,13 +37,13 @@ export function getPreview(
 ): { text: string; isClamped: boolean } {
   const { mode } = input;
   const amount = getAmount(input);
-  const before = formatScore(currentValue);
+  const before = formatNumber(currentValue);
   if (amount === null) return { text: `Score: ${before}`, isClamped: false };
 
   const requestedDelta = getKeypadDelta(mode, amount, currentValue);
   const { delta, isClamped } = applyDelta(totalScore, requestedDelta);
-  const after = formatScore(currentValue + delta);
-  const equation = `${before} ${OPERATORS[mode]} ${formatScore(amount)} = ${after}`;
+  const after = formatNumber(currentValue + delta);
+  const equation = `${before} ${OPERATORS[mode]} ${formatNumber(amount)} = ${after}`;
   // A longer equation would leave no room for the counter's name.
   const hasEquation = mode !== 'set' && equation.length <= MAX_EQUATION_LENGTH;
   return { text: hasEquation ? equation : `${before} → ${after}`, isClamped };

@@ -1,5 +1,5 @@
 import {
-  formatScore,
+  formatNumber,
   formatTime,
   type ScoreChange,
 } from '@fivebar/shared-domain';
@@ -11,7 +11,7 @@ export function formatChangeDetail(
 ): string {
   const parts = [formatTime(changedAt)];
   if (tracksRounds) {
-    const roundName = `Round ${formatScore(round)}`;
+    const roundName = `Round ${formatNumber(round)}`;
     parts.push(round < entryRound ? `${roundName} corrected` : roundName);
   }
   if (kind === 'reset') parts.push('Reset');

@@ -3,6 +3,7 @@ export const MIN_SCORE = -MAX_SCORE;
 export const MAX_GROUP_NAME_LENGTH = 40;
 export const MAX_COUNTER_NAME_LENGTH = 30;
 export const MAX_COUNTER_COUNT = 500;
+export const MIN_WHEEL_COUNTER_COUNT = 2;
 export const MAX_ROUND = 999;
 export const MAX_QUICK_VALUE = 9999;
 export const MAX_QUICK_VALUE_COUNT = 12;

@@ -1,11 +1,11 @@
-import { formatCount, formatDelta, formatScore } from './numberFormat';
+import { formatCount, formatDelta, formatNumber } from './numberFormat';
 
 test.each([
   [-999_999, '−999,999'],
   [1250, '1,250'],
   [-0, '0'],
-])('formatScore(%i) is %s', (score, expectedText) => {
-  expect(formatScore(score)).toBe(expectedText);
+])('formatNumber(%i) is %s', (score, expectedText) => {
+  expect(formatNumber(score)).toBe(expectedText);
 });
 
 test.each([

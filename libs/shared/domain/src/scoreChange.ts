@@ -19,7 +19,7 @@ export function canMergeChanges(
 }
 
 export type UndoStep =
-  { kind: 'revertChange'; change: ScoreChange } | { kind: 'leaveEmptyRound' };
+  { kind: 'revertChange'; change: ScoreChange } | { kind: 'revertEmptyRound' };
 
 /** Returns what Undo does next, or null at the start of the game. */
 export function getUndoStep(
@@ -28,7 +28,7 @@ export function getUndoStep(
 ): UndoStep | null {
   const latestEntryRound = latestChange?.entryRound ?? 1;
   if (tracksRounds && currentRound > latestEntryRound) {
-    return { kind: 'leaveEmptyRound' };
+    return { kind: 'revertEmptyRound' };
   }
   return latestChange && { kind: 'revertChange', change: latestChange };
 }

@@ -5,7 +5,7 @@ import {
   MAX_SCORE,
   MIN_SCORE,
 } from './limits';
-import { formatScore, MINUS_SIGN } from './numberFormat';
+import { formatNumber, MINUS_SIGN } from './numberFormat';
 import { getNameLength, normalizeName } from './text';
 
 /** The parsed value, or the reason for refusing it in words for the user. */
@@ -35,7 +35,7 @@ export function validateName(
 ): Validation<string> {
   if (isBlankName(text)) return refuseValue('Enter a name.');
   if (getNameLength(text) > maxLength) {
-    return refuseValue(`Use ${formatScore(maxLength)} characters or fewer.`);
+    return refuseValue(`Use ${formatNumber(maxLength)} characters or fewer.`);
   }
   return acceptValue(normalizeName(text));
 }
@@ -51,7 +51,7 @@ function validateInteger(
   return INTEGER_PATTERN.test(asciiText) && value >= min && value <= max
     ? acceptValue(value)
     : refuseValue(
-        `Enter a whole number from ${formatScore(min)} to ${formatScore(max)}.`,
+        `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`,
       );
 }
 
@@ -65,13 +65,13 @@ export function validateQuickValue(
 ): Validation<number> {
   if (quickValues.length >= MAX_QUICK_VALUE_COUNT) {
     return refuseValue(
-      `You can have up to ${formatScore(MAX_QUICK_VALUE_COUNT)} quick values. Delete one first.`,
+      `You can have up to ${formatNumber(MAX_QUICK_VALUE_COUNT)} quick values. Delete one first.`,
     );
   }
   const validation = validateInteger(text, 1, MAX_QUICK_VALUE);
   if (validation.isValid && quickValues.includes(validation.value)) {
     return refuseValue(
-      `${formatScore(validation.value)} is already a quick value.`,
+      `${formatNumber(validation.value)} is already a quick value.`,
     );
   }
   return validation;
@@ -82,6 +82,6 @@ export function validateCounterCount(counterCount: number): Validation<number> {
   return counterCount <= MAX_COUNTER_COUNT
     ? acceptValue(counterCount)
     : refuseValue(
-        `A group can have up to ${formatScore(MAX_COUNTER_COUNT)} counters.`,
+        `A group can have up to ${formatNumber(MAX_COUNTER_COUNT)} counters.`,
       );
 }

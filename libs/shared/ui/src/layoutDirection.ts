@@ -1,3 +1,4 @@
+import { formatNumber } from '@fivebar/shared-domain';
 import { I18nManager } from 'react-native';
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
@@ -15,4 +16,9 @@ export function isolateLeftToRight(text: string): string {
   return isRightToLeft()
     ? LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
     : text;
+}
+
+/** Formats a score for use inside a sentence, in either layout direction. */
+export function formatInlineScore(score: number): string {
+  return isolateLeftToRight(formatNumber(score));
 }

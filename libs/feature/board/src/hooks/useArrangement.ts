@@ -1,4 +1,4 @@
-import { formatScore } from '@fivebar/shared-domain';
+import { formatNumber } from '@fivebar/shared-domain';
 import {
   getSortedCounterIds,
   requireBoard,
@@ -31,7 +31,7 @@ function getArrangement(board: Board): Arrangement {
       (id) => countersById.get(id) ?? [],
     ),
     scoreWidthEm: Math.max(
-      ...extremeScores.map((score) => getScoreWidthEm(formatScore(score))),
+      ...extremeScores.map((score) => getScoreWidthEm(formatNumber(score))),
     ),
   };
 }

@@ -96,7 +96,7 @@ export function getCardLayout(card: Size, isStacked: boolean): CardLayout {
   const shared = { width, height, isSmall, isStacked, header };
 
   if (isStacked) {
-    const stepHeight = clamp(bodyHeight * 0.36, sizes.touchTarget, 140);
+    const stepHeight = clampAndRound(bodyHeight * 0.36, sizes.touchTarget, 140);
     return {
       ...shared,
       stepArea: { width: width / 2, height: stepHeight },
@@ -108,7 +108,7 @@ export function getCardLayout(card: Size, isStacked: boolean): CardLayout {
     };
   }
 
-  const stepWidth = clamp(
+  const stepWidth = clampAndRound(
     width * (isSmall ? 0.27 : 0.235),
     sizes.touchTarget,
     128,
@@ -125,6 +125,10 @@ export function getCardLayout(card: Size, isStacked: boolean): CardLayout {
   };
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampAndRound(
+  value: number,
+  minimum: number,
+  maximum: number,
+): number {
   return Math.round(Math.min(Math.max(value, minimum), maximum));
 }

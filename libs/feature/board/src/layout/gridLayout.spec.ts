@@ -1,4 +1,4 @@
-import { formatScore, MAX_SCORE, MIN_SCORE } from '@fivebar/shared-domain';
+import { formatNumber, MAX_SCORE, MIN_SCORE } from '@fivebar/shared-domain';
 import fc from 'fast-check';
 import { getScoreFontSize, getScoreWidthEm } from './cardLayout';
 import { getGridLayout, getMountedRange } from './gridLayout';
@@ -20,7 +20,7 @@ function createGrid({
     viewport: VIEWPORTS[viewport],
     counterCount,
     isCompact,
-    scoreWidthEm: getScoreWidthEm(formatScore(score)),
+    scoreWidthEm: getScoreWidthEm(formatNumber(score)),
   });
 }
 
@@ -81,7 +81,7 @@ describe('getGridLayout', () => {
     fc.assert(
       fc.property(gridOptions, (options) => {
         const { scoreArea } = createGrid(options).card;
-        return getScoreFontSize(formatScore(options.score), scoreArea) >= 20;
+        return getScoreFontSize(formatNumber(options.score), scoreArea) >= 20;
       }),
     );
   });

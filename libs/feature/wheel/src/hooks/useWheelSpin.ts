@@ -1,3 +1,4 @@
+import { MIN_WHEEL_COUNTER_COUNT } from '@fivebar/shared-domain';
 import {
   useAppStore,
   useBoard,
@@ -7,8 +8,6 @@ import { useCallback, useState } from 'react';
 import { getLandingRotation } from '../geometry';
 import { drawRandomFraction, drawRandomIndex } from '../sampling';
 import { useSpinAnimation } from './useSpinAnimation';
-
-const MIN_COUNTER_COUNT = 2;
 
 interface Spin {
   /** The group's counters when the spin started. The wheel shows them until the next spin. */
@@ -22,7 +21,8 @@ export function useWheelSpin() {
   const groupCounters = useBoard(({ counters }) => counters);
   const [spin, setSpin] = useState<Spin | null>(null);
   const [isSpinning, setIsSpinning] = useState(false);
-  const canSpin = !isSpinning && groupCounters.length >= MIN_COUNTER_COUNT;
+  const canSpin =
+    !isSpinning && groupCounters.length >= MIN_WHEEL_COUNTER_COUNT;
 
   const finishSpin = useCallback(() => {
     if (!spin) return;

@@ -1,7 +1,7 @@
 import * as db from '@fivebar/shared-data-access';
 import {
   formatDelta,
-  formatScore,
+  formatNumber,
   getUndoStep,
   MAX_ROUND,
   type ScoreChange,
@@ -18,9 +18,9 @@ import { createToast, showToast } from '../toast';
 export function createGameActions(context: StoreContext) {
   const { connection, state } = context;
 
-  function leaveEmptyRound(board: Board): Partial<AppState> {
+  function revertEmptyRound(board: Board): Partial<AppState> {
     const currentRound = board.group.currentRound - 1;
-    const message = `Back to round ${formatScore(currentRound)}`;
+    const message = `Back to round ${formatNumber(currentRound)}`;
     return {
       board: writeGroupFields(context, board, { currentRound }),
       toast: createToast('undoNotice', message),
@@ -49,8 +49,12 @@ export function createGameActions(context: StoreContext) {
     const board = requireBoard(state.getState());
     const step = getUndoStep(board.group, board.latestChange);
     if (!step) return false;
-    if (step.kind === 'leaveEmptyRound') {
-      return commitWrite(context, () => leaveEmptyRound(board), undoLatestStep);
+    if (step.kind === 'revertEmptyRound') {
+      return commitWrite(
+        context,
+        () => revertEmptyRound(board),
+        undoLatestStep,
+      );
     }
 
     const isCommitted = commitWrite(
@@ -66,7 +70,7 @@ export function createGameActions(context: StoreContext) {
     const board = requireBoard(state.getState());
     const currentRound = board.group.currentRound + 1;
     if (currentRound > MAX_ROUND) {
-      const message = `A game can have up to ${formatScore(MAX_ROUND)} rounds.`;
+      const message = `A game can have up to ${formatNumber(MAX_ROUND)} rounds.`;
       showToast(context, 'error', message);
       return false;
     }

@@ -1,7 +1,7 @@
 import { selectCounterRoundScore } from '@fivebar/shared-data-access';
 import {
   applyDelta,
-  formatScore,
+  formatNumber,
   getKeypadDelta,
   type KeypadMode,
   type ScoreChangeKind,
@@ -76,7 +76,9 @@ export function createScoreActions(context: StoreContext) {
 
     if (isClamped) playHaptic(context, 'scoreClamped');
     else if (delta !== 0) playHaptic(context, 'scoreChanged');
-    services.screenReader.announceText(`${counter.name} ${formatScore(score)}`);
+    services.screenReader.announceText(
+      `${counter.name} ${formatNumber(score)}`,
+    );
     return true;
   }
 

@@ -1,6 +1,6 @@
 import {
   formatCount,
-  formatScore,
+  formatNumber,
   type RestoreOutcome,
   type RestoreStep,
 } from '@fivebar/shared-domain';
@@ -39,7 +39,7 @@ export function RestoreStepList({ steps, outcome }: RestoreStepListProps) {
 
   return (
     <View style={styles.section}>
-      <SectionLabel>{`${HEADINGS[outcome]} · ${formatScore(groups.length)}`}</SectionLabel>
+      <SectionLabel>{`${HEADINGS[outcome]} · ${formatNumber(groups.length)}`}</SectionLabel>
       <Panel placement="surface">
         {groups
           .slice(0, MAX_LISTED_GROUP_COUNT)

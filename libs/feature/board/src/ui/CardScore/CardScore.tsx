@@ -1,4 +1,4 @@
-import { formatScore } from '@fivebar/shared-domain';
+import { formatNumber } from '@fivebar/shared-domain';
 import { useBoard, type BoardCounter } from '@fivebar/shared-store';
 import { isolateLeftToRight } from '@fivebar/shared-ui';
 import { Text } from 'react-native';
@@ -19,7 +19,7 @@ export function CardScore({ counter, area, color }: CardScoreProps) {
   const score = useBoard(
     ({ scores }) => scores.get(counter.id) ?? counter.initialScore,
   );
-  const scoreText = formatScore(score);
+  const scoreText = formatNumber(score);
   const fontSize = getScoreFontSize(scoreText, area);
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EM);
 

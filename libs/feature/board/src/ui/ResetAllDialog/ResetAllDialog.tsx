@@ -1,7 +1,6 @@
-import { formatScore } from '@fivebar/shared-domain';
 import { useAppNavigation } from '@fivebar/shared-navigation';
 import { useActions, useAppState, useBoard } from '@fivebar/shared-store';
-import { ConfirmDialog, isolateLeftToRight } from '@fivebar/shared-ui';
+import { ConfirmDialog, formatInlineScore } from '@fivebar/shared-ui';
 import { useEffect, useEffectEvent } from 'react';
 
 interface ResetAllDialogProps {
@@ -35,7 +34,7 @@ export function ResetAllDialog({
     if (isRequested && !needsConfirmation) resetWithoutDialog();
   }, [isRequested, needsConfirmation]);
 
-  const scoreText = isolateLeftToRight(formatScore(initialScore));
+  const scoreText = formatInlineScore(initialScore);
   return (
     <ConfirmDialog
       isOpen={isRequested && needsConfirmation}

@@ -1,4 +1,4 @@
-import { formatScore } from '@fivebar/shared-domain';
+import { formatNumber } from '@fivebar/shared-domain';
 import { useAppNavigation } from '@fivebar/shared-navigation';
 import { useActions, useBoard } from '@fivebar/shared-store';
 import { useThemedStyles } from '@fivebar/shared-theme';
@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { createStyles } from './RoundControls.styles';
 
 function formatRound(round: number): string {
-  return `Round ${formatScore(round)}`;
+  return `Round ${formatNumber(round)}`;
 }
 
 export function RoundControls() {

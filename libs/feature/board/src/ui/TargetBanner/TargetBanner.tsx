@@ -5,9 +5,10 @@ import {
   Icon,
   Typography,
   useAnnouncement,
+  formatInlineScore,
 } from '@fivebar/shared-ui';
 import { View } from 'react-native';
-import { formatTargetScore, getTargetMessage } from '../../targetMessage';
+import { getTargetMessage } from '../../targetMessage';
 import { createStyles } from './TargetBanner.styles';
 
 interface TargetBannerProps {
@@ -39,7 +40,7 @@ export function TargetBanner({ targetScore, onResetAll }: TargetBannerProps) {
         maxFontSizeMultiplier={1.4}
         style={styles.message}
       >
-        {message ?? `Playing to ${formatTargetScore(targetScore)}`}
+        {message ?? `Playing to ${formatInlineScore(targetScore)}`}
       </Typography>
       {isReached && (
         <FeedbackPressable

@@ -1,3 +1,4 @@
+import { MIN_WHEEL_COUNTER_COUNT } from '@fivebar/shared-domain';
 import { useAppNavigation } from '@fivebar/shared-navigation';
 import { useBoard } from '@fivebar/shared-store';
 import { sizes, useActiveTheme } from '@fivebar/shared-theme';
@@ -5,7 +6,6 @@ import { FeedbackPressable } from '@fivebar/shared-ui';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { styles } from './WheelButton.styles';
 
-const MIN_COUNTER_COUNT = 2;
 const SPOKES_PATH = 'M3 13h18M7.5 5.2l9 15.6M16.5 5.2l-9 15.6';
 const POINTER_PATH = 'M8.4 0.6h7.2L12 7z';
 
@@ -17,7 +17,7 @@ export function WheelButton() {
   return (
     <FeedbackPressable
       aria-label="Random wheel"
-      isDisabled={counterCount < MIN_COUNTER_COUNT}
+      isDisabled={counterCount < MIN_WHEEL_COUNTER_COUNT}
       onPress={() => navigation.navigate('Wheel')}
       style={styles.button}
     >

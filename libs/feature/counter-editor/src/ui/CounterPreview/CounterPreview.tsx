@@ -1,5 +1,5 @@
 import {
-  formatScore,
+  formatNumber,
   normalizeName,
   type CounterDraft,
 } from '@fivebar/shared-domain';
@@ -33,7 +33,7 @@ export function CounterPreview({
   );
   const textProps = { color: foregroundColor, maxFontSizeMultiplier: 1.2 };
   const circleStyle = [styles.circle, { backgroundColor: tintColor }];
-  const isLongScore = formatScore(score).length > MAX_SHORT_SCORE_LENGTH;
+  const isLongScore = formatNumber(score).length > MAX_SHORT_SCORE_LENGTH;
 
   return (
     <View

@@ -1,4 +1,3 @@
-import { formatScore } from '@fivebar/shared-domain';
 import {
   requireCounter,
   useActions,
@@ -8,7 +7,7 @@ import {
 } from '@fivebar/shared-store';
 import {
   ConfirmDialog,
-  isolateLeftToRight,
+  formatInlineScore,
   PillButton,
   useCloseRoute,
   useSubmitHandler,
@@ -73,7 +72,7 @@ export function ExistingCounterEditor({ counter }: { counter: BoardCounter }) {
         isOpen={isResetDialogOpen}
         icon="restore"
         title="Reset counter"
-        message={`Reset ${name} to ${isolateLeftToRight(formatScore(initialScore))}?`}
+        message={`Reset ${name} to ${formatInlineScore(initialScore)}?`}
         confirmLabel="Reset"
         onConfirm={resetCounter}
         onClose={() => setIsResetDialogOpen(false)}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatScore, type ResultEntry } from '@fivebar/shared-domain';
+import { formatNumber, type ResultEntry } from '@fivebar/shared-domain';
 import {
   CounterAvatar,
   EmojiDisc,
@@ -15,7 +15,7 @@ import { styles } from './Rankings.styles';
 const MAX_NUMBER_FONT_SCALE = 1.3;
 
 function getEntryLabel({ rank, counterName, score }: ResultEntry): string {
-  return `Rank ${rank}, ${counterName}, ${formatScore(score)}`;
+  return `Rank ${rank}, ${counterName}, ${formatNumber(score)}`;
 }
 
 function WinnerBand({ entry }: { entry: ResultEntry }) {

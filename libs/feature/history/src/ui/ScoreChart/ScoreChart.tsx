@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { formatScore, type ResultEntry } from '@fivebar/shared-domain';
+import { formatNumber, type ResultEntry } from '@fivebar/shared-domain';
 import { spacing, useThemedStyles } from '@fivebar/shared-theme';
 import {
   isRightToLeft,
@@ -43,7 +43,7 @@ function ChartRow({ entry, scale, width }: ChartRowProps) {
     <View
       accessible
       role="listitem"
-      aria-label={`${counterName}, ${formatScore(score)}`}
+      aria-label={`${counterName}, ${formatNumber(score)}`}
     >
       <View style={[styles.labels, { paddingStart: labelIndent }]}>
         <View style={styles.label}>

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import {
   formatCount,
-  formatScore,
+  formatNumber,
   type Standing,
 } from '@fivebar/shared-domain';
 import { useThemedStyles } from '@fivebar/shared-theme';
@@ -49,7 +49,7 @@ export const StandingCard = memo(function StandingCard({
     <View
       accessible
       role="group"
-      aria-label={`${name}, ${wins} in ${formatCount(gameCount, 'game')}, average ${formatScore(averageScore)}, best ${formatScore(bestScore)}`}
+      aria-label={`${name}, ${wins} in ${formatCount(gameCount, 'game')}, average ${formatNumber(averageScore)}, best ${formatNumber(bestScore)}`}
       style={styles.card}
     >
       <View style={styles.header}>

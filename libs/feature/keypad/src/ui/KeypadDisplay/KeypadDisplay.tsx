@@ -1,4 +1,4 @@
-import { formatScore } from '@fivebar/shared-domain';
+import { formatNumber } from '@fivebar/shared-domain';
 import {
   requireCounter,
   useBoard,
@@ -59,7 +59,7 @@ export function KeypadDisplay({
 
   const preview = getPreview(input, roundScore ?? totalScore, totalScore);
   const captions = [
-    round !== undefined && `Round ${formatScore(round)}`,
+    round !== undefined && `Round ${formatNumber(round)}`,
     preview.isClamped ? 'Score limit' : progressText,
   ];
   const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;

@@ -1,5 +1,5 @@
 import {
-  formatScore,
+  formatNumber,
   MAX_QUICK_VALUE,
   validateQuickValue,
 } from '@fivebar/shared-domain';
@@ -35,7 +35,7 @@ export function QuickValueForm({ quickValues }: QuickValueFormProps) {
       setIsSubmitted(true);
     } else if (actions.saveQuickValues([...quickValues, validation.value])) {
       changeText('');
-      announceMessage(`Added ${formatScore(validation.value)}`);
+      announceMessage(`Added ${formatNumber(validation.value)}`);
     }
   }
 
@@ -44,7 +44,7 @@ export function QuickValueForm({ quickValues }: QuickValueFormProps) {
       <View style={styles.row}>
         <TextField
           label="New quick value"
-          placeholder={`1 to ${formatScore(MAX_QUICK_VALUE)}`}
+          placeholder={`1 to ${formatNumber(MAX_QUICK_VALUE)}`}
           placement="background"
           inputMode="numeric"
           submitBehavior="submit"

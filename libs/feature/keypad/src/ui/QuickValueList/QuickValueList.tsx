@@ -1,4 +1,4 @@
-import { formatScore, moveItem } from '@fivebar/shared-domain';
+import { formatNumber, moveItem } from '@fivebar/shared-domain';
 import { useActions } from '@fivebar/shared-store';
 import { spacing } from '@fivebar/shared-theme';
 import {
@@ -33,7 +33,7 @@ export function QuickValueList({ quickValues }: QuickValueListProps) {
   function deleteValue(deletedValue: number) {
     const keptValues = quickValues.filter((value) => value !== deletedValue);
     if (actions.saveQuickValues(keptValues)) {
-      announceMessage(`Deleted ${formatScore(deletedValue)}`);
+      announceMessage(`Deleted ${formatNumber(deletedValue)}`);
     }
   }
 

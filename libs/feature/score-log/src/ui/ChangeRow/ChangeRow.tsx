@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import {
   formatDelta,
-  formatScore,
+  formatNumber,
   type ScoreChange,
 } from '@fivebar/shared-domain';
 import { useBoard } from '@fivebar/shared-store';
@@ -39,7 +39,7 @@ export const ChangeRow = memo(function ChangeRow({
 
   const { name, colorHex, emoji } = counter;
   const detail = formatChangeDetail(change, tracksRounds);
-  const total = formatScore(change.scoreAfter);
+  const total = formatNumber(change.scoreAfter);
   return (
     <View
       accessible

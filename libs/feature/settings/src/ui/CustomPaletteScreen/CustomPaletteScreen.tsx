@@ -1,6 +1,6 @@
 import {
   formatCount,
-  formatScore,
+  formatNumber,
   MAX_CUSTOM_COLOR_COUNT,
 } from '@fivebar/shared-domain';
 import { useActions, useAppState } from '@fivebar/shared-store';
@@ -31,7 +31,7 @@ export function CustomPaletteScreen() {
       <PaletteStrip colors={colors} style={styles.strip} />
       {error === undefined && (
         <Typography variant="caption" tone="muted" style={styles.colorCount}>
-          {`${formatScore(colors.length)} of ${formatCount(MAX_CUSTOM_COLOR_COUNT, 'color')}`}
+          {`${formatNumber(colors.length)} of ${formatCount(MAX_CUSTOM_COLOR_COUNT, 'color')}`}
         </Typography>
       )}
       <FieldError message={error} />

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatScore } from '@fivebar/shared-domain';
+import { formatNumber } from '@fivebar/shared-domain';
 import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { CounterAvatar } from '../CounterAvatar/CounterAvatar';
@@ -60,7 +60,7 @@ export const ScoreCell = memo(function ScoreCell({
 }: ScoreCellProps) {
   const score = getCellScore(column, row);
   const rowName = row === 'start' ? 'start' : `round ${row}`;
-  const label = `${column.name}, ${rowName}: ${formatScore(score)}`;
+  const label = `${column.name}, ${rowName}: ${formatNumber(score)}`;
   const style = [styles.cell, { width }];
   const scoreText = (
     <ScoreText
@@ -90,7 +90,7 @@ export const ScoreCell = memo(function ScoreCell({
 });
 
 export function TotalCell({ column, width }: CellProps) {
-  const label = `${column.name}, total: ${formatScore(column.score)}`;
+  const label = `${column.name}, total: ${formatNumber(column.score)}`;
   return (
     <View
       accessible
@@ -122,7 +122,7 @@ export function LabelCell({
         tone="muted"
         numberOfLines={1}
       >
-        {typeof row === 'number' ? formatScore(row) : ROW_LABELS[row]}
+        {typeof row === 'number' ? formatNumber(row) : ROW_LABELS[row]}
       </Typography>
     </View>
   );

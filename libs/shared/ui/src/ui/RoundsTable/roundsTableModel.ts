@@ -1,4 +1,4 @@
-import { formatScore } from '@fivebar/shared-domain';
+import { formatNumber } from '@fivebar/shared-domain';
 import type { CounterIdentity } from '../CounterAvatar/CounterAvatar';
 
 export interface RoundsColumn extends CounterIdentity {
@@ -49,5 +49,5 @@ export function getColumnWidth(columns: readonly RoundsColumn[]): number {
 }
 
 function getScoreWidth(score: number): number {
-  return formatScore(score).length * SCORE_CHARACTER_WIDTH + CELL_PADDING;
+  return formatNumber(score).length * SCORE_CHARACTER_WIDTH + CELL_PADDING;
 }

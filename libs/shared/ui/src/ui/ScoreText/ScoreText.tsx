@@ -1,4 +1,4 @@
-import { formatDelta, formatScore } from '@fivebar/shared-domain';
+import { formatDelta, formatNumber } from '@fivebar/shared-domain';
 import { isolateLeftToRight } from '../../layoutDirection';
 import { Typography, type TypographyProps } from '../Typography/Typography';
 import { styles } from './ScoreText.styles';
@@ -16,7 +16,7 @@ export function ScoreText({
   style,
   ...textProps
 }: ScoreTextProps) {
-  const formatValue = isDelta ? formatDelta : formatScore;
+  const formatValue = isDelta ? formatDelta : formatNumber;
   const text = typeof value === 'number' ? formatValue(value) : value;
   return (
     <Typography
