@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import papaparse from 'papaparse';
 import { expect, openApp, test } from './support/fixtures';
+import { getStableBox } from './support/touchInput';
 import { shareImage } from './support/sharedImage';
 import {
   addCounters,
@@ -157,7 +158,7 @@ test('12. a reload restores scores, theme and layout', async ({ page }) => {
     'color',
     'rgb(242, 247, 250)',
   );
-  const anaBox = await getButton(page, 'Add 1 to Ana').boundingBox();
-  const benBox = await getButton(page, 'Add 1 to Ben').boundingBox();
+  const anaBox = await getStableBox(getButton(page, 'Add 1 to Ana'));
+  const benBox = await getStableBox(getButton(page, 'Add 1 to Ben'));
   expect(benBox.y).toBe(anaBox.y);
 });

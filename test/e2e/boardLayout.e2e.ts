@@ -1,5 +1,5 @@
 import { expect, getDeviceState, openApp, test } from './support/fixtures';
-import { getCenter } from './support/touchInput';
+import { getCenter, getStableBox } from './support/touchInput';
 import {
   enableCompactLayout,
   fillField,
@@ -48,7 +48,7 @@ test('a toast appears below the cards without moving them', async ({
 }) => {
   await openApp(page, { scenario: 'counters-4' });
   const plusButton = getButton(page, 'Add 1 to Dev');
-  const plusBox = await plusButton.boundingBox();
+  const plusBox = await getStableBox(plusButton);
 
   await resetAll(page);
 
